@@ -1,0 +1,1 @@
+import '../../localization/i18n.js'
