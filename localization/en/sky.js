@@ -1,1 +1,33 @@
-export default {}
+const MINUTES_ERROR = 'minutes and seconds must be below 60.'
+
+export default {
+  errors: {
+    rightAscensionRequired: 'Enter the right ascension, like 05:35:17.',
+    rightAscensionFormat: 'Write right ascension like 05:35:17, 5h35m17s or 83.82°.',
+    rightAscensionUnit: 'Is that hours or degrees? Add a unit, like 5.59h or 83.82°.',
+    rightAscensionMinutes: `Right ascension ${MINUTES_ERROR}`,
+    rightAscensionRange: 'Right ascension must be at least 0 and below 24h (360°).',
+    declinationRequired: 'Enter the declination, like −05:23:28.',
+    declinationFormat: 'Write declination like −05:23:28 or −5.39.',
+    declinationMinutes: `Declination ${MINUTES_ERROR}`,
+    declinationRange: 'Declination must be between −90° and +90°.',
+    azimuthRequired: 'Enter the azimuth: 0° is north and 90° is east.',
+    azimuthFormat: 'Write azimuth in degrees, like 180 or 172.5.',
+    azimuthMinutes: `Azimuth ${MINUTES_ERROR}`,
+    azimuthRange: 'Azimuth must be between 0° and 360°.',
+    elevationRequired: 'Enter the elevation: 0° is the horizon and 90° is overhead.',
+    elevationFormat: 'Write elevation in degrees, like 45 or 62.5.',
+    elevationMinutes: `Elevation ${MINUTES_ERROR}`,
+    elevationRange: 'Elevation must be between 0° and 90°.',
+    latitudeRequired: 'Enter the latitude, like 48.145 N.',
+    latitudeFormat: 'Write latitude like 48.145 N, 48° 8.7′ N or −33.87.',
+    latitudeMinutes: `Latitude ${MINUTES_ERROR}`,
+    latitudeRange: 'Latitude must be between 90° S and 90° N.',
+    longitudeRequired: 'Enter the longitude, like 11.607 E.',
+    longitudeFormat: 'Write longitude like 11.607 E, 11° 36.4′ E or −79.84.',
+    longitudeMinutes: `Longitude ${MINUTES_ERROR}`,
+    longitudeRange: 'Longitude must be between 180° W and 180° E.',
+    heightFormat: 'Write height in metres, like 520.',
+    heightRange: 'Height must be between −500 and 9,000 m.',
+  },
+}
