@@ -57,7 +57,14 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', 'dev/*.config.js', 'bridge/**', 'scripts/**', 'test/**'],
+    files: [
+      '*.config.js',
+      'createMetroConfig.js',
+      'dev/*.config.js',
+      'bridge/**',
+      'scripts/**',
+      'test/**',
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**/*.js'], languageOptions: { globals: globals.jest } },

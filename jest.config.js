@@ -38,6 +38,8 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.js'],
     testPathIgnorePatterns: PLATFORM_FREE_DIRECTORIES,
     testEnvironment: '<rootDir>/test/support/skiaEnvironment.js',
+    // The preset transforms only .js files, and the d3 packages ship .mjs.
+    transform: { '\\.mjs$': 'babel-jest' },
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: { '\\.css$': '<rootDir>/test/support/emptyModule.js' },
     setupFiles: [

@@ -23,6 +23,8 @@ const standardColors = {
   danger: '#f87171',
   dangerFill: '#dc2626',
   onDanger: '#ffffff',
+  thumbOn: '#ffffff',
+  recording: '#ef4444',
 }
 
 // Green and blue stay near zero to preserve dark adaptation. Pure red on black has a contrast of
@@ -50,6 +52,8 @@ const nightColors = {
   danger: '#ff2a1a',
   dangerFill: '#f00000',
   onDanger: '#000000',
+  thumbOn: '#000000',
+  recording: '#ff1400',
 }
 
 export const themes = {
@@ -64,3 +68,8 @@ export const fontFamilies = {
 }
 
 export const radii = { control: 12, card: 16, sheet: 20 }
+
+/** The name of a colour in CSS variables and class names: "accentTint" gives "accent-tint". */
+export function getColorToken(colorName) {
+  return colorName.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`)
+}

@@ -1,1 +1,22 @@
-export default {}
+export default {
+  clock: '{{time}} UT · {{date}}',
+  streak: 'Streak',
+  streakUnit_one: 'day',
+  streakUnit_other: 'days',
+  logged: 'Logged',
+  loggedUnit: 'hours',
+  lastLine: 'Last Line',
+  lastLineTime: '{{day}} {{time}} UT',
+  lastLineSpoken: '{{lineName}} at {{frequency}} megahertz',
+  newSession: 'New session',
+  returnToSession: 'Return to {{targetName}}',
+  inProgress: {
+    recording: 'Recording · tap to return',
+    paused: 'Paused · tap to return',
+  },
+  recentSessions: 'Recent sessions',
+  noSessions: 'No sessions yet — start your first observation.',
+  allSessions: 'All {{count}} sessions',
+  setSite: 'Set your site',
+  setSiteHint: 'See what is up and where to point.',
+}

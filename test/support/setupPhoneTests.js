@@ -1,1 +1,10 @@
 import '../../localization/i18n.js'
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+)
+
+afterEach(() => {
+  jest.clearAllTimers()
+})

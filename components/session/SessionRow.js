@@ -1,0 +1,45 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { formatDayAndMonth, formatDuration, formatTime } from '../../domain/journal/formatTime.js'
+import { Badge } from '../Badge.js'
+import { Row, RowTile } from '../Row.js'
+import { Sparkline } from './Sparkline.js'
+
+const TILE_BY_PRESET_KIND = {
+  solar: { icon: 'sunny', color: 'amber' },
+  planetary: { icon: 'planet', color: 'event' },
+  hydrogen: { icon: 'pulse', color: 'trace' },
+  custom: { icon: 'locate-outline', color: 'secondary' },
+}
+const BADGE_TONE_BY_STATUS = { recording: 'danger', paused: 'amber', completed: 'neutral' }
+
+function SessionTile({ summary: { presetKind, sparkline } }) {
+  const isSolarSystemBody = presetKind === 'solar' || presetKind === 'planetary'
+  if (isSolarSystemBody || !sparkline) return <RowTile {...TILE_BY_PRESET_KIND[presetKind]} />
+  return (
+    <RowTile>
+      <Sparkline digits={sparkline} />
+    </RowTile>
+  )
+}
+
+/** One session of Home's or the Journal's list. `onOpen` receives the summary. */
+export const SessionRow = memo(function SessionRow({ summary, onOpen }) {
+  const { t } = useTranslation()
+  return (
+    <Row
+      title={summary.targetName}
+      subtitle={t('sessionRow.subtitle', {
+        day: formatDayAndMonth(summary.startUT),
+        time: formatTime(summary.startUT),
+        duration: formatDuration(summary.activeSeconds),
+      })}
+      leading={<SessionTile summary={summary} />}
+      trailing={
+        <Badge label={t(`status.${summary.status}`)} tone={BADGE_TONE_BY_STATUS[summary.status]} />
+      }
+      onPress={() => onOpen(summary)}
+    />
+  )
+})

@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo'
+import { lazy, Suspense } from 'react'
+
+// In the browser, Skia reads globalThis.CanvasKit when its module is evaluated, so the app is
+// required only after that is set. A phone has no CanvasKitInit and needs none.
+const DevApp = lazy(async () => {
+  globalThis.CanvasKit = await globalThis.CanvasKitInit?.()
+  return { default: require('./DevApp.js').DevApp }
+})
+
+registerRootComponent(function Root() {
+  return (
+    <Suspense>
+      <DevApp />
+    </Suspense>
+  )
+})

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { AppText } from '../../components/AppText.js'
+import { Button } from '../../components/Button.js'
+import { Columns } from '../../components/Columns.js'
+import { FadeInView } from '../../components/FadeInView.js'
+import { Screen } from '../../components/Screen.js'
+import { formatDate, formatTime, MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
+import { isInProgress } from '../../domain/journal/summary.js'
+import { useCurrentTime } from '../../hooks/useCurrentTime.js'
+import { useJournalStore } from '../../hooks/useStores.js'
+import { HeaderArtwork } from './HeaderArtwork.js'
+import { HomeTiles } from './HomeTiles.js'
+import { RecentSessions } from './RecentSessions.js'
+import { SessionInProgressCard } from './SessionInProgressCard.js'
+import { SetupRows } from './SetupRows.js'
+
+function HomeHeader() {
+  const { t } = useTranslation('home')
+  const timeMs = useCurrentTime(MS_PER_MINUTE)
+  return (
+    <View className="min-h-[156px] justify-end px-1">
+      <View className="absolute -bottom-5 -left-4 -right-4 -top-1">
+        <HeaderArtwork />
+      </View>
+      <AppText variant="hero" role="heading">
+        {t('common:appName')}
+      </AppText>
+      <AppText variant="small" color="secondary">
+        {t('clock', { time: formatTime(timeMs), date: formatDate(timeMs) })}
+      </AppText>
+    </View>
+  )
+}
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation('home')
+  const summaryInProgress = useJournalStore((state) => state.summaries.find(isInProgress))
+
+  return (
+    <Screen tab="Home">
+      <FadeInView>
+        <Columns
+          first={
+            <>
+              <HomeHeader />
+              <HomeTiles />
+              {summaryInProgress ? (
+                <SessionInProgressCard
+                  summary={summaryInProgress}
+                  onPress={() => navigation.navigate('Live')}
+                />
+              ) : (
+                <Button
+                  icon="add"
+                  label={t('newSession')}
+                  onPress={() => navigation.navigate('NewSession')}
+                />
+              )}
+            </>
+          }
+          second={
+            <>
+              <RecentSessions />
+              <SetupRows />
+            </>
+          }
+        />
+      </FadeInView>
+    </Screen>
+  )
+}

@@ -1,0 +1,38 @@
+import { createStorage } from '../services/storage/createStorage.js'
+import { createDeviceStore } from './deviceStore.js'
+import { createJournalStore } from './journalStore.js'
+import { createLibraryStore } from './libraryStore.js'
+import { createReceiverCheckStore } from './receiverCheckStore.js'
+import { createSettingsStore } from './settingsStore.js'
+import { createSiteStore } from './siteStore.js'
+import { createSolarStore } from './solarStore.js'
+import { createStorageStatusStore } from './storageStatusStore.js'
+
+// A factory receives `services`, `storage` and the stores that are listed before it.
+const STORE_FACTORIES = {
+  deviceStore: createDeviceStore,
+  storageStatusStore: createStorageStatusStore,
+  settingsStore: createSettingsStore,
+  libraryStore: createLibraryStore,
+  journalStore: createJournalStore,
+  receiverCheckStore: createReceiverCheckStore,
+  siteStore: createSiteStore,
+  solarStore: createSolarStore,
+}
+
+export function createStores(services) {
+  const storage = createStorage(services)
+  const stores = {}
+  for (const [storeName, createStore] of Object.entries(STORE_FACTORIES)) {
+    stores[storeName] = createStore({ services, storage, ...stores })
+  }
+  return stores
+}
+
+/** Reads the journal, and takes up a session that was in progress when the app last ran. */
+export async function loadStores({ settingsStore, libraryStore, journalStore, recordingStore }) {
+  await settingsStore.getState().load()
+  await libraryStore.getState().load()
+  await journalStore.getState().load()
+  await recordingStore?.getState().restore()
+}

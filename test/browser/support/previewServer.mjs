@@ -1,0 +1,48 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { createServer } from 'node:net'
+import { fileURLToPath } from 'node:url'
+
+const DEV_SCRIPT_PATH = fileURLToPath(new URL('../../../scripts/dev.mjs', import.meta.url))
+
+// No file watching and no network. Headless mode skips the download of React Native DevTools.
+const EXPO_ENVIRONMENT = {
+  CI: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+}
+
+async function findFreePort() {
+  const server = createServer().listen(0, '127.0.0.1')
+  await once(server, 'listening')
+  const { port } = server.address()
+  await new Promise((resolve) => server.close(resolve))
+  return port
+}
+
+/** Runs `npm run dev` on a free loopback port. Resolves to `{ url, stop }`. */
+export async function startPreviewServer() {
+  const port = await findFreePort()
+  const url = `http://localhost:${port}`
+  const serverProcess = spawn(process.execPath, [DEV_SCRIPT_PATH, '--localhost', '--port', port], {
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  })
+  const stop = () => serverProcess.kill()
+  process.on('exit', stop)
+
+  let output = ''
+  await new Promise((resolve, reject) => {
+    function appendOutput(chunk) {
+      output += chunk
+      if (output.includes(url)) resolve()
+    }
+    serverProcess.stdout.on('data', appendOutput)
+    serverProcess.stderr.on('data', appendOutput)
+    serverProcess.on('exit', (exitCode) => {
+      reject(new Error(`The preview server exited with code ${exitCode}:\n${output}`))
+    })
+  })
+  return { url, stop, getOutput: () => output }
+}
