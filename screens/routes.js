@@ -3,6 +3,7 @@ import { ReceiverScreen } from './receiver/ReceiverScreen.js'
 import { SiteScreen } from './site/SiteScreen.js'
 import { TargetFormScreen } from './targets/TargetFormScreen.js'
 import { TargetsScreen } from './targets/TargetsScreen.js'
+import { SolarComparisonScreen } from './solar/SolarComparisonScreen.js'
 
 // The first route opens at launch. `isTab` marks the routes in the navigation bar.
 export const ROUTES = [
@@ -11,4 +12,5 @@ export const ROUTES = [
   { name: 'Site', component: SiteScreen },
   { name: 'Targets', component: TargetsScreen, isTab: true },
   { name: 'TargetForm', component: TargetFormScreen },
+  { name: 'SolarComparison', component: SolarComparisonScreen },
 ]

@@ -10,123 +10,109 @@ import { getComparisonWindow } from '../domain/solar/intervals.js'
 import { areEventsRetained } from '../domain/solar/retention.js'
 
 const SOLARHAM_URL = 'https://www.solarham.com/'
+const INITIAL_ENTRY = { status: 'idle', progressPercent: 0, comparison: null }
 
 /**
- * `entries[sessionId]` is `{ status, progressPercent, comparison }`. `comparison` is the cache, or
- * null. `status` is 'reading' (the cache, from storage), 'idle', 'fetching', 'failed' or 'expired'
- * (NOAA no longer has the date).
+ * `entries[sessionId]` is `{ status, progressPercent, comparison }` once the cache has been read.
+ * `comparison` is that cache, or null. `status` is 'idle', 'fetching', 'failed', or 'expired' when
+ * NOAA no longer has the date.
  */
 export function createSolarStore({ services, journalStore }) {
   const { clock, links, solarSource } = services
 
-  // One task runs for a session at a time. Deleting the session removes its task from this map,
-  // which voids the result even if a restore has brought the same id back in the meantime.
-  const tasksBySessionId = new Map()
+  // Deleting a session removes its request from this map. That voids the response, even if a
+  // restore has brought the same id back in the meantime.
+  const requestsBySessionId = new Map()
 
   const store = createStore(() => ({
     entries: {},
-
-    /** Reads the cache without contacting NOAA. */
-    loadComparison: (sessionId) => runTask(sessionId, () => false),
-
-    /** Shows the cache at once, then fetches if it is absent or incomplete. */
-    openComparison: (sessionId) =>
-      runTask(
-        sessionId,
-        (cached, session) =>
-          !cached || !isComparisonComplete(cached, session, clock.getCurrentTime())
-      ),
-
-    refreshComparison: (sessionId) => runTask(sessionId, () => true),
-
+    loadComparison,
+    openComparison,
+    refreshComparison,
     openSolarHam: () => links.openUrl(SOLARHAM_URL),
   }))
 
-  const getEntry = (sessionId) => store.getState().entries[sessionId]
+  const hasSession = (sessionId) =>
+    journalStore.getState().summaries.some(({ id }) => id === sessionId)
 
   function updateEntry(sessionId, changes) {
     store.setState(({ entries }) => ({
-      entries: { ...entries, [sessionId]: { ...entries[sessionId], ...changes } },
+      entries: { ...entries, [sessionId]: { ...INITIAL_ENTRY, ...entries[sessionId], ...changes } },
     }))
   }
 
-  async function fetchComparison(session, cached, isTaskCurrent) {
+  /** Reads the cache without contacting NOAA. Resolves to the comparison, or null. */
+  async function loadComparison(sessionId) {
+    const comparison = await journalStore.getState().readComparison(sessionId)
+    if (hasSession(sessionId)) updateEntry(sessionId, { comparison })
+    return comparison
+  }
+
+  /** Shows the cache at once, then fetches if it is absent or incomplete. */
+  async function openComparison(sessionId) {
+    const journalEntry = await journalStore.getState().openSession(sessionId)
+    const cached = await loadComparison(sessionId)
+    if (!journalEntry) return
+    if (cached && isComparisonComplete(cached, journalEntry.session, clock.getCurrentTime())) return
+    await refreshComparison(sessionId)
+  }
+
+  /** Resolves to the activity in `window`, or to null if the source fails. */
+  async function fetchActivity(window, onProgress) {
+    const [fromUT, toUT] = [window.fromMs, window.toMs].map(toIsoString)
+    try {
+      return await solarSource.fetchSolarActivity({ fromUT, toUT, onProgress })
+    } catch {
+      return null
+    }
+  }
+
+  /** Fetches for an opened, completed session. A call during a request does nothing. */
+  async function refreshComparison(sessionId) {
+    const { entries, readComparison, saveComparison } = journalStore.getState()
+    const session = entries[sessionId]?.session
+    if (session?.status !== 'completed' || requestsBySessionId.has(sessionId)) return
     const window = getComparisonWindow(session)
     if (!areEventsRetained(window, clock.getCurrentTime())) {
-      return { status: 'expired', comparison: cached }
+      updateEntry(sessionId, { status: 'expired' })
+      return
     }
-    updateEntry(session.id, { status: 'fetching', progressPercent: 0 })
-    try {
-      const activity = await solarSource.fetchSolarActivity({
-        fromUT: toIsoString(window.fromMs),
-        toUT: toIsoString(window.toMs),
-        onProgress(fraction) {
-          const progressPercent = Math.floor(100 * fraction)
-          if (isTaskCurrent() && progressPercent !== getEntry(session.id).progressPercent) {
-            updateEntry(session.id, { progressPercent })
-          }
-        },
-      })
-      const currentTimeMs = clock.getCurrentTime()
-      const comparison = updateComparison({ session, cached, activity, currentTimeMs })
-      return { status: 'idle', comparison }
-    } catch {
-      return { status: 'failed', comparison: cached && markComparisonStale(cached) }
-    }
-  }
 
-  async function loadAndFetch(sessionId, task) {
-    const isTaskCurrent = () => tasksBySessionId.get(sessionId) === task
-    const { openSession, readComparison, saveComparison } = journalStore.getState()
-    const [journalEntry, stored] = await Promise.all([
-      openSession(sessionId),
-      readComparison(sessionId),
-    ])
-    if (!isTaskCurrent()) return
-    // The copy in memory is the newer one if its write has failed so far.
-    const cached = getEntry(sessionId).comparison ?? stored
-    updateEntry(sessionId, { status: 'idle', comparison: cached })
-
-    const session = journalEntry?.session
-    if (session?.status !== 'completed') return
-    if (!task.conditions.some((shouldFetch) => shouldFetch(cached, session))) return
-    const result = await fetchComparison(session, cached, isTaskCurrent)
-    if (!isTaskCurrent()) return
-    updateEntry(sessionId, result)
-    if (result.comparison !== cached) saveComparison(sessionId, result.comparison)
-  }
-
-  /** A call during a running task joins it, so that a double tap makes one request. */
-  function runTask(sessionId, shouldFetch) {
-    const runningTask = tasksBySessionId.get(sessionId)
-    if (runningTask) {
-      runningTask.conditions.push(shouldFetch)
-      return runningTask.promise
-    }
-    const task = { conditions: [shouldFetch] }
-    tasksBySessionId.set(sessionId, task)
-    updateEntry(sessionId, {
-      status: 'reading',
-      progressPercent: 0,
-      comparison: getEntry(sessionId)?.comparison ?? null,
+    const request = Symbol(sessionId)
+    const isRequestCurrent = () => requestsBySessionId.get(sessionId) === request
+    requestsBySessionId.set(sessionId, request)
+    updateEntry(sessionId, { status: 'fetching', progressPercent: 0 })
+    const activity = await fetchActivity(window, (fraction) => {
+      const progressPercent = Math.floor(100 * fraction)
+      const shownPercent = store.getState().entries[sessionId]?.progressPercent
+      if (isRequestCurrent() && progressPercent > shownPercent) {
+        updateEntry(sessionId, { progressPercent })
+      }
     })
-    task.promise = loadAndFetch(sessionId, task).finally(() => {
-      if (tasksBySessionId.get(sessionId) === task) tasksBySessionId.delete(sessionId)
-    })
-    return task.promise
+    const cached = await readComparison(sessionId)
+    if (!isRequestCurrent()) return
+
+    requestsBySessionId.delete(sessionId)
+    const comparison = activity
+      ? updateComparison({ session, cached, activity, currentTimeMs: clock.getCurrentTime() })
+      : cached && markComparisonStale(cached)
+    updateEntry(sessionId, { status: activity ? 'idle' : 'failed', comparison })
+    if (comparison) await saveComparison(sessionId, comparison)
   }
 
-  journalStore.subscribe((journal, previousJournal) => {
-    if (journal.summaries === previousJournal.summaries) return
-    const isDeleted = (sessionId) => !journal.summaries.some(({ id }) => id === sessionId)
-    const deletedIds = Object.keys(store.getState().entries).filter(isDeleted)
-    if (deletedIds.length === 0) return
+  function removeDeletedSessions() {
     const entries = { ...store.getState().entries }
+    const deletedIds = Object.keys(entries).filter((sessionId) => !hasSession(sessionId))
+    if (deletedIds.length === 0) return
     for (const sessionId of deletedIds) {
-      tasksBySessionId.delete(sessionId)
+      requestsBySessionId.delete(sessionId)
       delete entries[sessionId]
     }
     store.setState({ entries })
+  }
+
+  journalStore.subscribe(({ summaries }, previousState) => {
+    if (summaries.length < previousState.summaries.length) removeDeletedSessions()
   })
 
   return store

@@ -1,11 +1,12 @@
 import * as v from 'valibot'
 
-const isTimestamp = (value) => typeof value === 'string' && Number.isFinite(Date.parse(value))
-const isFluxSample = (sample) =>
-  isTimestamp(sample?.ut) && Number.isFinite(sample.flux) && sample.flux > 0
+import { finiteNumberSchema, idSchema, timestampSchema } from '../journal/sessionSchema.js'
 
-const timestampSchema = v.custom(isTimestamp, 'must be an ISO 8601 timestamp')
-const finiteNumberSchema = v.pipe(v.number(), v.finite())
+const isFluxSample = (sample) =>
+  typeof sample?.ut === 'string' &&
+  Number.isFinite(Date.parse(sample.ut)) &&
+  Number.isFinite(sample.flux) &&
+  sample.flux > 0
 
 // `peakUT`, `endUT` and `class` are null while a flare is in progress.
 const flareSchema = v.object({
@@ -35,7 +36,7 @@ const solarIndicesSchema = v.object({
 })
 
 export const comparisonSchema = v.object({
-  sessionId: v.string(),
+  sessionId: idSchema,
   fetchedAt: timestampSchema,
   stale: v.boolean(),
   xray: v.custom(
