@@ -1,5 +1,8 @@
 import * as v from 'valibot'
 
+import { createId } from './createId.js'
+import { toIsoString } from './formatTime.js'
+
 export const MAX_TARGET_NAME_LENGTH = 60
 
 // A session id names a directory, so it holds no separator or dot.
@@ -46,6 +49,10 @@ export const sessionSchema = v.object({
   activeSeconds: v.pipe(finiteNumberSchema, v.minValue(0)),
   checkpointUT: createNullableSchema(timestampSchema),
   pauses: v.array(v.object({ fromUT: timestampSchema, toUT: v.nullable(timestampSchema) })),
+  // A long time in the background that the observer has not yet called observing or a pause.
+  pendingAbsence: v.optional(
+    v.nullable(v.object({ fromUT: timestampSchema, toUT: timestampSchema }))
+  ),
   equipmentNotes: v.optional(v.string(), ''),
   observationNotes: v.optional(v.string(), ''),
   weatherNotes: v.optional(v.string(), ''),
@@ -62,6 +69,21 @@ export const sessionSchema = v.object({
   ),
   updatedAt: timestampSchema,
 })
+
+/** A session that starts recording at `timeMs`. Throws if `fields` do not make a valid one. */
+export function createSession(fields, timeMs) {
+  const startUT = toIsoString(timeMs)
+  return v.parse(sessionSchema, {
+    ...fields,
+    id: createId(),
+    status: 'recording',
+    startUT,
+    checkpointUT: startUT,
+    updatedAt: startUT,
+    activeSeconds: 0,
+    pauses: [],
+  })
+}
 
 const sharedEventEntries = {
   id: idSchema,

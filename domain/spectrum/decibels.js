@@ -8,3 +8,8 @@ export function convertDbToPower(levelDb) {
 export function convertPowerToDb(linearPower) {
   return Math.log(linearPower) / LOG_POWER_PER_DB
 }
+
+/** Rounds to 0.001 dB, which removes the floating-point residue of a difference or a float32. */
+export function roundLevel(levelDb) {
+  return Math.round(levelDb * 1000) / 1000
+}

@@ -29,7 +29,12 @@ const gridEntries = {
 
 const storedSpectrumSchema = v.array(
   v.pipe(
-    v.object({ ...gridEntries, frameCount: positiveNumberSchema, powerDb: base64Schema }),
+    v.object({
+      ...gridEntries,
+      frameCount: positiveNumberSchema,
+      isBlended: v.optional(v.boolean(), false),
+      powerDb: base64Schema,
+    }),
     v.check(
       ({ powerDb, binCount }) => powerDb.length === getBase64Length(4 * binCount),
       'powerDb must hold binCount 32-bit values'
@@ -59,15 +64,23 @@ export const referenceSchema = v.object({
   updatedAt: timestampSchema,
 })
 
-export const spectraSchema = v.object({
-  peakHold: storedSpectrumSchema,
-  average: storedSpectrumSchema,
-  reference: v.nullable(referenceSchema),
-  integrationSeconds: finiteNumberSchema,
-  waterfall: v.nullable(waterfallSchema),
-  powerSeries: v.nullable(
-    v.object({ startMs: finiteNumberSchema, stepMs: positiveNumberSchema, powerDb: base64Schema })
-  ),
-  // Lower and upper edge of each excursion in progress, so that a resumed session does not count it again.
-  excursionEdgesMHz: v.optional(v.array(finiteNumberSchema), () => []),
-})
+export const spectraSchema = v.pipe(
+  v.object({
+    peakHold: storedSpectrumSchema,
+    average: storedSpectrumSchema,
+    reference: v.nullable(referenceSchema),
+    integrationSeconds: finiteNumberSchema,
+    waterfall: v.nullable(waterfallSchema),
+    powerSeries: v.nullable(
+      v.object({ startMs: finiteNumberSchema, stepMs: positiveNumberSchema, powerDb: base64Schema })
+    ),
+    // Lower and upper edge of each excursion in progress, so that a resumed session does not count it again.
+    excursionEdgesMHz: v.optional(v.array(finiteNumberSchema), () => []),
+  }),
+  v.check(
+    ({ average, peakHold }) =>
+      average.length === peakHold.length &&
+      average.every(({ binCount }, index) => binCount === peakHold[index].binCount),
+    'average and peakHold must have the same segments'
+  )
+)

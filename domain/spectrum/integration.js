@@ -1,0 +1,120 @@
+// An integration is the accumulated power on one grid:
+// `{ startMHz, stepMHz, binCount, frameCount, powerSums, peakDb, isBlended }`.
+// `powerSums[i] / frameCount` is the mean linear power, and NaN in both arrays marks a gap.
+// `isBlended` means that the passbands of different tunings were averaged in it, which leaves steps
+// that a line search would take for signal.
+
+import { LOG_POWER_PER_DB } from './decibels.js'
+import { getLowerEdge, getUpperEdge, sliceGrid } from './grid.js'
+
+export function createIntegration({ startMHz, stepMHz, binCount }) {
+  return {
+    startMHz,
+    stepMHz,
+    binCount,
+    frameCount: 0,
+    powerSums: new Float64Array(binCount),
+    peakDb: new Float32Array(binCount).fill(-Infinity),
+    isBlended: false,
+  }
+}
+
+/** Adds a trimmed frame on the same grid. */
+export function addFrameToIntegration(integration, { powerDb, linearPower, binCount }) {
+  const { powerSums, peakDb } = integration
+  for (let index = 0; index < binCount; index++) {
+    powerSums[index] += linearPower[index]
+    if (powerDb[index] > peakDb[index]) peakDb[index] = powerDb[index]
+  }
+  integration.frameCount += 1
+}
+
+/** A view of bins `[fromIndex, toIndex)` that shares the arrays of `integration`. */
+export function sliceIntegration(integration, fromIndex, toIndex) {
+  return {
+    ...integration,
+    ...sliceGrid(integration, fromIndex, toIndex),
+    powerSums: integration.powerSums.subarray(fromIndex, toIndex),
+    peakDb: integration.peakDb.subarray(fromIndex, toIndex),
+  }
+}
+
+export function computeAverageSegment({ startMHz, stepMHz, binCount, frameCount, powerSums }) {
+  const { log } = Math
+  const dbPerLogPower = 1 / LOG_POWER_PER_DB
+  const powerDb = new Float32Array(binCount)
+  for (let index = 0; index < binCount; index++) {
+    powerDb[index] = log(powerSums[index] / frameCount) * dbPerLogPower
+  }
+  return { startMHz, stepMHz, powerDb }
+}
+
+export function getPeakHoldSegment({ startMHz, stepMHz, peakDb }) {
+  return { startMHz, stepMHz, powerDb: peakDb }
+}
+
+/** Each target bin takes the source bins centred in it, or else the one that contains its centre. */
+function addResampledSource(source, target, frameCounts) {
+  const { ceil, floor, max, min, round } = Math
+  const {
+    powerSums: sourceSums,
+    peakDb: sourcePeakDb,
+    binCount: sourceBinCount,
+    frameCount,
+  } = source
+  const { powerSums, peakDb } = target
+  const locateInTarget = (frequencyMHz) => (frequencyMHz - target.startMHz) / target.stepMHz
+  const marginMHz = max(0, (target.stepMHz - source.stepMHz) / 2)
+  const firstIndex = max(0, ceil(locateInTarget(getLowerEdge(source) - marginMHz)))
+  const lastIndex = min(
+    target.binCount - 1,
+    floor(locateInTarget(getUpperEdge(source) + marginMHz))
+  )
+  const stepRatio = target.stepMHz / source.stepMHz
+  const firstEdge = (getLowerEdge(target) - source.startMHz) / source.stepMHz
+
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    let fromIndex = ceil(firstEdge + index * stepRatio)
+    let toIndex = ceil(firstEdge + (index + 1) * stepRatio)
+    if (fromIndex === toIndex) {
+      fromIndex = round(firstEdge + (index + 0.5) * stepRatio)
+      toIndex = fromIndex + 1
+    }
+    if (fromIndex < 0) fromIndex = 0
+    if (toIndex > sourceBinCount) toIndex = sourceBinCount
+
+    let powerSum = 0
+    let coveredCount = 0
+    for (let sourceIndex = fromIndex; sourceIndex < toIndex; sourceIndex++) {
+      const sourceSum = sourceSums[sourceIndex]
+      if (!(sourceSum > 0)) continue
+      powerSum += sourceSum
+      coveredCount++
+      if (sourcePeakDb[sourceIndex] > peakDb[index]) peakDb[index] = sourcePeakDb[sourceIndex]
+    }
+    if (coveredCount === 0) continue
+    powerSums[index] += powerSum / coveredCount
+    frameCounts[index] += frameCount
+  }
+}
+
+/**
+ * Combines `sources` on `grid`: power by the mean over all frames, peak hold by the maximum.
+ * Bins may have seen different numbers of frames; the result carries the highest `frameCount`.
+ */
+export function resampleIntegrations(sources, grid) {
+  const target = createIntegration(grid)
+  const frameCounts = new Float64Array(grid.binCount)
+  for (const source of sources) addResampledSource(source, target, frameCounts)
+
+  const { powerSums, peakDb, binCount } = target
+  let frameCount = 1
+  for (let index = 0; index < binCount; index++) {
+    if (frameCounts[index] > frameCount) frameCount = frameCounts[index]
+  }
+  for (let index = 0; index < binCount; index++) {
+    powerSums[index] *= frameCount / frameCounts[index]
+    if (frameCounts[index] === 0) peakDb[index] = NaN
+  }
+  return { ...target, frameCount, isBlended: sources.some((source) => source.isBlended) }
+}

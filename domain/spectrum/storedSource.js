@@ -1,0 +1,34 @@
+import { getEnclosingRange } from './grid.js'
+import { decodeQuantizedLevels } from './levelCodec.js'
+import { createWaterfall } from './signalHistory.js'
+import { decodeSpectrum } from './storedSpectra.js'
+
+function decodeWaterfall({ rows, ...layout }) {
+  const decodedRows = []
+  const columnEdgesMHz = Float64Array.from(layout.columnEdgesMHz)
+  return createWaterfall(
+    { ...layout, columnEdgesMHz, rowCount: rows.length, revision: 0 },
+    (rowIndex) =>
+      rows[rowIndex] && (decodedRows[rowIndex] ??= decodeQuantizedLevels(rows[rowIndex]))
+  )
+}
+
+/** The SignalSource of stored `spectra`. Each part is decoded when it is first read. */
+export function createStoredSource(spectra) {
+  const { reference, waterfall, powerSeries } = spectra
+  const decoded = {}
+  return {
+    getSpectrum: (view) =>
+      view === 'live' ? null : (decoded[view] ??= decodeSpectrum(spectra[view])),
+    getReference: () => (decoded.reference ??= reference && decodeSpectrum(reference.spectrum)),
+    getIntegrationSeconds: () => spectra.integrationSeconds,
+    getCoveredRange: () => getEnclosingRange(spectra.peakHold),
+    getWaterfall: (extent) =>
+      extent === 'session' ? (decoded.waterfall ??= waterfall && decodeWaterfall(waterfall)) : null,
+    getPowerSeries: () =>
+      (decoded.powerSeries ??= powerSeries && {
+        ...powerSeries,
+        powerDb: decodeQuantizedLevels(powerSeries.powerDb),
+      }),
+  }
+}

@@ -1,0 +1,139 @@
+// Conversion between the recorder's state and the stored Spectra (spectraSchema.js). Encoding is
+// written as generators that yield between short steps, so a checkpoint can be spread over time.
+
+import { convertDbToPower } from './decibels.js'
+import { roundFrequency } from './grid.js'
+import { computeAverageSegment } from './integration.js'
+import {
+  decodeFloatLevels,
+  decodeQuantizedLevels,
+  encodeFloatLevels,
+  encodeQuantizedLevels,
+} from './levelCodec.js'
+import { limitResolution } from './limitResolution.js'
+import { createRowFromLevels } from './timeGrid.js'
+
+const ROWS_PER_STEP = 16
+const MAX_STORED_EDGE_COUNT = 1024
+
+// A row's levels array is replaced when the row changes, so it identifies the encoded text.
+const encodedRowCache = new WeakMap()
+
+/** Runs an encoding generator without pausing and returns its result. */
+export function runAllSteps(steps) {
+  let step = steps.next()
+  while (!step.done) step = steps.next()
+  return step.value
+}
+
+/** `getLevels(integration)` must return a Float32Array that later frames do not change. */
+function copySegments(integrations, getLevels) {
+  return integrations.map((integration) => {
+    const { startMHz, stepMHz, binCount, frameCount, isBlended } = integration
+    return { startMHz, stepMHz, binCount, frameCount, isBlended, powerDb: getLevels(integration) }
+  })
+}
+
+const copyAverage = (integrations) =>
+  copySegments(integrations, (integration) => computeAverageSegment(integration).powerDb)
+
+function* encodeSegments(segments) {
+  const storedSegments = []
+  for (const segment of segments) {
+    storedSegments.push({ ...segment, powerDb: yield* encodeFloatLevels(segment.powerDb) })
+  }
+  return storedSegments
+}
+
+/** The stored form of the average of merged `integrations`. */
+export function encodeAverage(integrations) {
+  return runAllSteps(encodeSegments(copyAverage(limitResolution(integrations))))
+}
+
+/** The Spectrum of stored segments, or null when there is none. */
+export function decodeSpectrum(storedSegments) {
+  if (storedSegments.length === 0) return null
+  return storedSegments.map(({ startMHz, stepMHz, powerDb }) => ({
+    startMHz,
+    stepMHz,
+    powerDb: decodeFloatLevels(powerDb),
+  }))
+}
+
+function* encodeWaterfall({ columnEdgesMHz, startMs, rowDurationMs }, rowLevels) {
+  const rows = []
+  let encodedCount = 0
+  for (const levelsDb of rowLevels) {
+    if (!encodedRowCache.has(levelsDb)) {
+      const isGap = levelsDb.every(Number.isNaN)
+      encodedRowCache.set(levelsDb, isGap ? null : encodeQuantizedLevels(levelsDb))
+      if (++encodedCount % ROWS_PER_STEP === 0) yield
+    }
+    rows.push(encodedRowCache.get(levelsDb))
+  }
+  return { columnEdgesMHz: Array.from(columnEdgesMHz), startMs, rowDurationMs, rows }
+}
+
+/** Generator of the stored Spectra. Frames added between its steps are safe. */
+export function* encodeSpectra({ integrator, history, reference, excursionEdgesMHz }) {
+  const integrationSeconds = integrator.getIntegrationSeconds()
+  const integrations = limitResolution(integrator.getCurrentMerged())
+  const average = copyAverage(integrations)
+  const peakHold = copySegments(integrations, ({ peakDb }) => peakDb.slice())
+  yield
+
+  history.publishRows()
+  const powerSeries = history.getPowerSeries()
+  const waterfall = history.getWaterfall('session')
+  const rowLevels = Array.from({ length: waterfall?.rowCount ?? 0 }, (_, index) =>
+    waterfall.getRow(index)
+  )
+  yield
+
+  return {
+    peakHold: yield* encodeSegments(peakHold),
+    average: yield* encodeSegments(average),
+    reference,
+    integrationSeconds,
+    waterfall: waterfall && (yield* encodeWaterfall(waterfall, rowLevels)),
+    powerSeries: powerSeries && {
+      ...powerSeries,
+      powerDb: encodeQuantizedLevels(powerSeries.powerDb),
+    },
+    excursionEdgesMHz: excursionEdgesMHz.slice(0, MAX_STORED_EDGE_COUNT).map(roundFrequency),
+  }
+}
+
+/** The options of createIntegrator that continue stored `spectra`. */
+export function restoreIntegrations({ average, peakHold, integrationSeconds }) {
+  const integrations = average.map(({ powerDb, ...segment }, index) => ({
+    ...segment,
+    powerSums: Float64Array.from(
+      decodeFloatLevels(powerDb),
+      (levelDb) => convertDbToPower(levelDb) * segment.frameCount
+    ),
+    peakDb: decodeFloatLevels(peakHold[index].powerDb),
+  }))
+  return { integrations, integrationSeconds }
+}
+
+/** The `restored` argument of createSignalHistory that continues stored `spectra`. */
+export function restoreHistory({ waterfall, powerSeries }) {
+  if (!waterfall || !powerSeries) return null
+  const { startMs, rowDurationMs, rows } = waterfall
+  return {
+    columnEdgesMHz: Float64Array.from(waterfall.columnEdgesMHz),
+    sessionGrid: {
+      startMs,
+      rowDurationMs,
+      rows: rows.map((row) => row && createRowFromLevels(decodeQuantizedLevels(row))),
+    },
+    powerGrid: {
+      startMs: powerSeries.startMs,
+      rowDurationMs: powerSeries.stepMs,
+      rows: Array.from(decodeQuantizedLevels(powerSeries.powerDb), (levelDb) =>
+        createRowFromLevels(Float32Array.of(levelDb))
+      ),
+    },
+  }
+}
