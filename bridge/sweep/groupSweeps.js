@@ -1,0 +1,51 @@
+import { BridgeError } from '../bridgeError.js'
+
+// Above hackrf_sweep's finest sweep of its whole range, which has 2.5 million bins.
+const MAX_SWEEP_BIN_COUNT = 4_000_000
+const MAX_SWEEP_HOP_COUNT = 100_000
+
+/**
+ * Groups the `{ hop }` records into sweeps and yields `{ hops, completedMs }`, where `completedMs`
+ * is the time of the row that showed the sweep to be complete.
+ *
+ * No program marks the end of a sweep. The first one ends when a hop recurs. That reveals the last
+ * hop, so later sweeps are yielded as soon as it arrives instead of one interval late.
+ */
+export async function* groupSweeps(records) {
+  const hopsByLowHz = new Map()
+  let binCount = 0
+  let previousHop = null
+  let lastLowHz = null
+
+  function takeHops() {
+    const hops = [...hopsByLowHz.values()]
+    hopsByLowHz.clear()
+    binCount = 0
+    return hops
+  }
+
+  for await (const { hop } of records) {
+    const [firstLowHz] = hopsByLowHz.keys()
+    if (hopsByLowHz.has(hop.lowHz)) {
+      lastLowHz = previousHop.lowHz
+      yield { hops: takeHops(), completedMs: hop.timeMs }
+    } else if (hop.lowHz < firstLowHz && hop.timeMs > previousHop.timeMs) {
+      // The input began in the middle of a sweep, which is discarded.
+      lastLowHz = previousHop.lowHz
+      takeHops()
+    }
+
+    hopsByLowHz.set(hop.lowHz, hop)
+    binCount += hop.power.length
+    previousHop = hop
+    if (binCount > MAX_SWEEP_BIN_COUNT || hopsByLowHz.size > MAX_SWEEP_HOP_COUNT) {
+      throw new BridgeError(
+        `a sweep has more than ${MAX_SWEEP_BIN_COUNT} bins or ${MAX_SWEEP_HOP_COUNT} hops. Use wider bins.`
+      )
+    }
+    if (hop.lowHz === lastLowHz) yield { hops: takeHops(), completedMs: hop.timeMs }
+  }
+
+  // Once the last hop is known, rows that remain are a sweep that was interrupted.
+  if (lastLowHz === null) yield { hops: takeHops(), completedMs: previousHop.timeMs }
+}
