@@ -16,8 +16,6 @@ import { drawTimeline } from './drawTimeline.js'
 import { formatTimelineSummary } from './formatTimelineText.js'
 import { createTimeScale } from './timelineLayout.js'
 
-// A drag that starts vertically fails the pan, which leaves it to the scroll view.
-const PAN_DIRECTION = { activeOffsetX: [-8, 8], failOffsetY: [-10, 10] }
 const FILL_STYLE = { flex: 1 }
 
 /** Draws `timeline`. A tap or a sideways drag calls `onCursorChange` with a whole minute. */
@@ -33,20 +31,21 @@ export function TimelinePlot({ timeline, onCursorChange, style }) {
     )
     onCursorChange(Math.round(timeScale.invert(x) / MS_PER_MINUTE) * MS_PER_MINUTE)
   }
-  const gesture = useCompetingGestures(
-    usePanGesture({
-      ...PAN_DIRECTION,
-      runOnJS: true,
-      onActivate: moveCursor,
-      onUpdate: moveCursor,
-    }),
-    useTapGesture({
-      testID: 'timeline-tap',
-      runOnJS: true,
-      maxDistance: 10,
-      onActivate: moveCursor,
-    })
-  )
+  // A drag that starts vertically fails the pan, which leaves it to the scroll view.
+  const pan = usePanGesture({
+    activeOffsetX: [-8, 8],
+    failOffsetY: [-10, 10],
+    runOnJS: true,
+    onActivate: moveCursor,
+    onUpdate: moveCursor,
+  })
+  const tap = useTapGesture({
+    testID: 'timeline-tap',
+    maxDistance: 10,
+    runOnJS: true,
+    onActivate: moveCursor,
+  })
+  const gesture = useCompetingGestures(pan, tap)
 
   const draw = useCallback(
     (painter, canvasSize) => {
