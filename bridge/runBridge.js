@@ -34,8 +34,14 @@ export async function runBridge(options) {
     sourceName: options.source,
     getClientCount: server.getClientCount,
   })
+
+  function reportRecordFailure(message) {
+    status.showWarning(message)
+    process.exitCode = 1
+  }
+
   try {
-    const appendLine = options.recordPath && openRecordFile(options.recordPath, status.showWarning)
+    const appendLine = options.recordPath && openRecordFile(options.recordPath, reportRecordFailure)
     const frames = openSource(options, status, server)
     printAppAddresses(server.address)
     for await (const frame of frames) {

@@ -5,8 +5,8 @@ const MAX_SWEEP_BIN_COUNT = 4_000_000
 const MAX_SWEEP_HOP_COUNT = 100_000
 
 /**
- * Groups the `{ hop }` records into sweeps and yields `{ hops, completedMs }`, where `completedMs`
- * is the time of the row that showed the sweep to be complete.
+ * Groups the `{ hop }` records into sweeps and yields `{ hops, startMs, endMs }`. `startMs` is the
+ * time of the row before the sweep, and `endMs` of the row that showed it to be complete.
  *
  * No program marks the end of a sweep. The first one ends when a hop recurs. That reveals the last
  * hop, so later sweeps are yielded as soon as it arrives instead of one interval late.
@@ -16,6 +16,7 @@ export async function* groupSweeps(records) {
   let binCount = 0
   let previousHop = null
   let lastLowHz = null
+  let startMs = null
 
   function takeHops() {
     const hops = [...hopsByLowHz.values()]
@@ -28,13 +29,14 @@ export async function* groupSweeps(records) {
     const [firstLowHz] = hopsByLowHz.keys()
     if (hopsByLowHz.has(hop.lowHz)) {
       lastLowHz = previousHop.lowHz
-      yield { hops: takeHops(), completedMs: hop.timeMs }
+      yield { hops: takeHops(), startMs, endMs: hop.timeMs }
     } else if (hop.lowHz < firstLowHz && hop.timeMs > previousHop.timeMs) {
       // The input began in the middle of a sweep, which is discarded.
       lastLowHz = previousHop.lowHz
       takeHops()
     }
 
+    if (hopsByLowHz.size === 0) startMs = (previousHop ?? hop).timeMs
     hopsByLowHz.set(hop.lowHz, hop)
     binCount += hop.power.length
     previousHop = hop
@@ -43,9 +45,9 @@ export async function* groupSweeps(records) {
         `a sweep has more than ${MAX_SWEEP_BIN_COUNT} bins or ${MAX_SWEEP_HOP_COUNT} hops. Use wider bins.`
       )
     }
-    if (hop.lowHz === lastLowHz) yield { hops: takeHops(), completedMs: hop.timeMs }
+    if (hop.lowHz === lastLowHz) yield { hops: takeHops(), startMs, endMs: hop.timeMs }
   }
 
   // Once the last hop is known, rows that remain are a sweep that was interrupted.
-  if (lastLowHz === null) yield { hops: takeHops(), completedMs: previousHop.timeMs }
+  if (lastLowHz === null) yield { hops: takeHops(), startMs, endMs: previousHop.timeMs }
 }

@@ -30,22 +30,20 @@ function isFrameDue({ hops, sweepCount, binCount }, elapsedMs, frameRateHz) {
  * `frameRateHz`. Time is taken from the rows, so a saved file gives the same frames as a pipe.
  */
 async function* batchSweeps(sweeps, frameRateHz) {
-  const createBatch = () => ({ hops: [], sweepCount: 0, binCount: 0 })
+  const createBatch = () => ({ hops: [], sweepCount: 0, binCount: 0, startMs: null })
   let batch = createBatch()
-  let batchStartMs = null
 
-  for await (const { hops, completedMs } of sweeps) {
-    batchStartMs ??= hops[0].timeMs
+  for await (const { hops, startMs, endMs } of sweeps) {
+    batch.startMs ??= startMs
     for (const hop of hops) {
       batch.hops.push(hop)
       batch.binCount += hop.power.length
     }
     batch.sweepCount += 1
     // Local time can step backwards.
-    if (!isFrameDue(batch, Math.abs(completedMs - batchStartMs), frameRateHz)) continue
+    if (!isFrameDue(batch, Math.abs(endMs - batch.startMs), frameRateHz)) continue
     yield batch.hops
     batch = createBatch()
-    batchStartMs = hops.at(-1).timeMs
   }
   if (batch.sweepCount > 0) yield batch.hops
 }
