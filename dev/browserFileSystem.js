@@ -48,7 +48,8 @@ export function createBrowserFileSystem() {
 
     async pickFile() {
       const file = await pickBrowserFile()
-      return file && { sizeBytes: file.size, readBytes: () => readBlobBytes(file) }
+      const readRange = (offset, length) => readBlobBytes(file.slice(offset, offset + length))
+      return file && { sizeBytes: file.size, readRange }
     },
   }
 }

@@ -1,8 +1,10 @@
 import { createStorage } from '../services/storage/createStorage.js'
+import { createBackupStore } from './backupStore.js'
 import { createDeviceStore } from './deviceStore.js'
 import { createJournalStore } from './journalStore.js'
 import { createLibraryStore } from './libraryStore.js'
 import { createReceiverCheckStore } from './receiverCheckStore.js'
+import { createRecordingStore } from './recordingStore.js'
 import { createSettingsStore } from './settingsStore.js'
 import { createSiteStore } from './siteStore.js'
 import { createSolarStore } from './solarStore.js'
@@ -15,6 +17,8 @@ const STORE_FACTORIES = {
   settingsStore: createSettingsStore,
   libraryStore: createLibraryStore,
   journalStore: createJournalStore,
+  backupStore: createBackupStore,
+  recordingStore: createRecordingStore,
   receiverCheckStore: createReceiverCheckStore,
   siteStore: createSiteStore,
   solarStore: createSolarStore,

@@ -105,8 +105,7 @@ export function createJournalStore({ services, storage }) {
       saveComparison: (sessionId, comparison) => writePart(sessionId, 'comparison', comparison),
 
       /** Resolves to the file's path, or null for a deleted session. Rejects if the write fails. */
-      writeShareFile: async (sessionId, fileName, content) =>
-        hasSession(sessionId) ? storage.writeShareFile(sessionId, fileName, content) : null,
+      writeShareFile: storage.writeShareFile,
 
       deleteSession(sessionId) {
         if (!hasSession(sessionId)) return Promise.resolve()

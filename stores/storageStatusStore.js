@@ -14,8 +14,7 @@ export function createStorageStatusStore({ storage }) {
     failedWriteCount: 0,
     problems: [],
     retryFailedWrites: () => storage.retryFailedWrites(),
-    dismissProblems: (kind) =>
-      set(({ problems }) => ({ problems: problems.filter((problem) => problem.kind !== kind) })),
+    clearProblems: () => set({ problems: [] }),
   }))
 
   storage.subscribeToStatus(({ problem, failedWriteCount }) => {

@@ -14,6 +14,15 @@ function getWritableFile(path) {
   return file
 }
 
+async function withFileHandle(file, mode, runOperation) {
+  const handle = file.open(mode)
+  try {
+    return await runOperation(handle)
+  } finally {
+    handle.close()
+  }
+}
+
 /**
  * The file system of the phone. A path starts with "documents/" or "cache/". Writing creates the
  * parent directories. A missing file reads as null, a missing directory lists as empty, and
@@ -43,12 +52,7 @@ export function createFileSystem() {
     async appendBytes(path, bytes) {
       const file = getWritableFile(path)
       if (!file.exists) file.create()
-      const handle = file.open(FileMode.Append)
-      try {
-        await handle.writeBytes(bytes)
-      } finally {
-        handle.close()
-      }
+      await withFileHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes))
     },
 
     /** Deletes the destination, then renames the source. */
@@ -73,12 +77,18 @@ export function createFileSystem() {
     },
 
     /**
-     * Resolves to `{ sizeBytes, readBytes() }`, or null when the picker is cancelled. There is no
-     * MIME type filter, because document providers report a zip under several types.
+     * Resolves to `{ sizeBytes, readRange(offset, length) }`, or null when the picker is cancelled.
+     * There is no MIME type filter, because document providers report a zip under several types.
      */
     async pickFile() {
       const { result: file, canceled } = await File.pickFileAsync()
-      return canceled ? null : { sizeBytes: file.size, readBytes: () => file.bytes() }
+      if (canceled) return null
+      const readRange = (offset, length) =>
+        withFileHandle(file, FileMode.ReadOnly, (handle) => {
+          handle.offset = offset
+          return handle.readBytes(length)
+        })
+      return { sizeBytes: file.size, readRange }
     },
   }
 }

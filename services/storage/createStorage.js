@@ -5,6 +5,7 @@ import {
   getSessionDirectory,
   getShareDirectory,
   JOURNAL_DIRECTORY,
+  QUARANTINE_DIRECTORY,
 } from './paths.js'
 import { getLibraryFile, getSessionFile, INDEX_FILE } from './storedFiles.js'
 import { createTaskQueue } from './taskQueue.js'
@@ -105,12 +106,20 @@ export function createStorage({ fileSystem, clock }) {
     /** Resolves to the summaries of the stored sessions, newest first. */
     readSummaries: () => queue.runTask(() => journalFiles.readSummaries()),
 
-    /** Writes a file for the share sheet, which both deletes remove. Resolves to its path. */
-    async writeShareFile(sessionId, fileName, content) {
-      const path = `${getShareDirectory(sessionId)}/${fileName}`
-      await queue.runTask(() => fileSystem.writeFile(path, content))
-      return path
-    },
+    /** Resolves to the path of a new file that both deletes remove, or null after a delete. */
+    writeShareFile: (sessionId, fileName, content) =>
+      queue.runTask(async () => {
+        await finishSessionDeletion(sessionId)
+        if ((await fileSystem.listDirectory(getSessionDirectory(sessionId))).length === 0)
+          return null
+        const path = `${getShareDirectory(sessionId)}/${fileName}`
+        await fileSystem.writeFile(path, content)
+        return path
+      }),
+
+    listQuarantinedFiles: () => queue.runTask(() => fileSystem.listDirectory(QUARANTINE_DIRECTORY)),
+    readQuarantinedFile: (fileName) =>
+      queue.runTask(() => fileSystem.readBytes(`${QUARANTINE_DIRECTORY}/${fileName}`)),
 
     async deleteSession(sessionId) {
       queue.cancelWrites(`${getSessionDirectory(sessionId)}/`)

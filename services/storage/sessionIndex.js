@@ -28,8 +28,8 @@ export function createSessionIndex({ fileSystem, jsonFiles, readEntry, deleteSes
   // Without the marker, a kill would leave part of the directory, which would pass for damage.
   async function deleteSession(sessionId) {
     await fileSystem.writeFile(getMarkerPath(sessionId, 'deleted'), '')
-    await markChanged(sessionId)
     await deleteSessionFiles(sessionId)
+    await markChanged(sessionId)
     await fileSystem.deleteFile(getMarkerPath(sessionId, 'deleted'))
   }
 

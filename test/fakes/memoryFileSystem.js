@@ -1,14 +1,8 @@
 import { filterDescendantPaths, listChildNames } from '../../dev/flatPaths.js'
+import { concatenateBytes } from '../../services/storage/backup/bytes.js'
 
 const encodeContent = (content) =>
   typeof content === 'string' ? new TextEncoder().encode(content) : Uint8Array.from(content)
-
-function concatenateBytes(firstBytes, secondBytes) {
-  const bytes = new Uint8Array(firstBytes.length + secondBytes.length)
-  bytes.set(firstBytes)
-  bytes.set(secondBytes, firstBytes.length)
-  return bytes
-}
 
 /**
  * The interface of services/device/fileSystem.js in memory, with fault injection. Each method is
@@ -36,9 +30,9 @@ export function createMemoryFileSystem(initialFiles = new Map()) {
   async function appendBytes(path, bytes) {
     const previousBytes = files.get(path) ?? new Uint8Array(0)
     const firstHalf = bytes.subarray(0, bytes.length >> 1)
-    await runOperation(() => files.set(path, concatenateBytes(previousBytes, firstHalf)))
+    await runOperation(() => files.set(path, concatenateBytes([previousBytes, firstHalf])))
     if (isDiskFull && bytes.length > 0) throw new Error(`ENOSPC: no space left to write ${path}`)
-    await runOperation(() => files.set(path, concatenateBytes(previousBytes, bytes)))
+    await runOperation(() => files.set(path, concatenateBytes([previousBytes, bytes])))
   }
 
   const listPaths = () => [...files.keys()]
@@ -78,7 +72,10 @@ export function createMemoryFileSystem(initialFiles = new Map()) {
     listDirectory: async (path) => listChildNames(listPaths(), path),
 
     pickFile: async () =>
-      pickedBytes && { sizeBytes: pickedBytes.length, readBytes: async () => pickedBytes },
+      pickedBytes && {
+        sizeBytes: pickedBytes.length,
+        readRange: async (offset, length) => pickedBytes.slice(offset, offset + length),
+      },
 
     // The controls below are not part of the interface.
 

@@ -1,4 +1,5 @@
 import { createStorage } from '../../services/storage/createStorage.js'
+import { createBackupStore } from '../../stores/backupStore.js'
 import { createJournalStore } from '../../stores/journalStore.js'
 import { createLibraryStore } from '../../stores/libraryStore.js'
 import { createSettingsStore } from '../../stores/settingsStore.js'
@@ -18,6 +19,7 @@ export async function launchJournal(fileSystem = createMemoryFileSystem()) {
   stores.settingsStore = createSettingsStore(stores)
   stores.libraryStore = createLibraryStore(stores)
   stores.journalStore = createJournalStore(stores)
+  stores.backupStore = createBackupStore(stores)
 
   await stores.settingsStore.getState().load()
   await stores.libraryStore.getState().load()
@@ -33,6 +35,7 @@ export async function launchJournal(fileSystem = createMemoryFileSystem()) {
     getJournal: stores.journalStore.getState,
     getLibrary: stores.libraryStore.getState,
     getSettings: stores.settingsStore.getState,
+    getBackup: stores.backupStore.getState,
     getStatus: stores.storageStatusStore.getState,
     relaunch: () => launchJournal(fileSystem.relaunch()),
   }
