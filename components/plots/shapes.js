@@ -60,6 +60,11 @@ export function measureText({ fonts }, text, weight = 'regular') {
   return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0)
 }
 
+/** False when the plot font lacks one of the characters, as for emoji or Chinese. */
+export function canDrawText({ fonts }, text) {
+  return !fonts.regular.getGlyphIDs(text).includes(0)
+}
+
 /** Draws one line of text, centred vertically on `y`. */
 export function drawText(painter, { text, x, y, align = 'left', weight = 'regular', color }) {
   const { canvas, colors, fonts } = painter

@@ -1,20 +1,9 @@
 import { Skia, TileMode } from '@shopify/react-native-skia'
 
+import { findRuns } from '../../domain/spectrum/display/traceColumns.js'
 import { createColor, drawClipped, drawPath } from './shapes.js'
 
 const ENVELOPE_OPACITY = 0.45
-
-/** Returns `[firstIndex, lastIndex]` for each run of values that are not NaN. */
-function findRuns(values) {
-  const runs = []
-  for (let index = 0; index < values.length; index++) {
-    if (Number.isNaN(values[index])) continue
-    const firstIndex = index
-    while (index + 1 < values.length && !Number.isNaN(values[index + 1])) index++
-    runs.push([firstIndex, index])
-  }
-  return runs
-}
 
 function addRun(builder, xs, ys, [firstIndex, lastIndex]) {
   builder.moveTo(xs[firstIndex], ys[firstIndex])

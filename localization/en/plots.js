@@ -1,1 +1,115 @@
-export default {}
+export default {
+  views: {
+    live: 'Live',
+    average: 'Average',
+    peakHold: 'Peak hold',
+    power: 'Power',
+    waterfall: 'Waterfall',
+  },
+  units: { decibels: 'dB', megahertz: 'MHz', universalTime: 'UT', rightAscension: 'RA' },
+  values: {
+    frequency: '{{value}} MHz',
+    kilohertz: '{{value}} kHz',
+    level: '{{value}} dB',
+    velocity: '{{value}} km/s',
+    time: '{{value}} UT',
+    rightAscension: 'RA {{value}}',
+    declination: 'Dec {{value}}',
+  },
+  velocityAxis: 'LSR velocity, km/s',
+  now: 'now',
+  secondsAgo: '−{{seconds}}s',
+  minutesAgo: '−{{minutes}}m',
+  burstTag: 'Burst {{time}}',
+  interferencePin: '{{lineName}}?',
+  eventPins: { mark: 'Event', burst: 'Burst' },
+  pausedGap: 'Paused',
+  noDataGap: 'No data',
+  integrationTime: '{{duration}} averaged',
+  powerCaption: 'Mean power across the span',
+
+  fit: 'Fit',
+  fullSpan: 'Full span',
+  wholeSession: 'Whole session',
+  showLine: 'H I line',
+  reference: 'Reference',
+  notes: 'Notes',
+
+  smoothing: {
+    title: 'Smoothing',
+    off: 'Off',
+    button: 'Smooth {{width}}',
+    buttonOff: 'Smooth off',
+    close: 'Close smoothing',
+  },
+  cursor: { clear: 'Remove the cursor', noData: 'No data here' },
+
+  candidate: {
+    width: '{{value}} kHz wide',
+    widthUnresolved: 'width unresolved',
+    significance: '{{value}}σ',
+    hits_one: '{{count}} hit',
+    hits_other: '{{count}} hits',
+    likelyInterference: 'Likely interference',
+    outsideSpan: 'Outside the displayed span',
+    zoomHint: 'Zooms to this line',
+  },
+  lineSearch: {
+    binsTooWide: 'Bins too wide to search for faint hydrogen. Use 25 kHz or less.',
+    bandTooNarrow: 'Band too narrow to search for faint hydrogen. Cover 1419.4–1421.4 MHz.',
+  },
+
+  masks: {
+    ignore: 'Ignore',
+    ignored: 'Ignored',
+    stopIgnoring: 'Stop ignoring',
+    stopIgnoringFrequency: 'Stop ignoring {{frequency}}',
+    button: 'Ignored ({{count}})',
+    title: 'Ignored frequencies',
+    explanation:
+      'Line and burst detection and the plot’s scale skip these frequencies, in this and later sessions. They are still recorded.',
+    empty: 'Nothing is ignored. Touch a spike on the plot, then Ignore.',
+    refusedTitle: 'Can’t ignore this frequency',
+    tooCloseToMask:
+      'It is next to one that you already ignore, and together they could hide a hydrogen line.',
+    alreadyMasked: 'It is ignored already.',
+    dismiss: 'OK',
+  },
+
+  stored: {
+    loading: 'Loading the spectrum…',
+    emptyTitle: 'No spectrum',
+    withoutReceiver: 'This session was logged without a receiver.',
+    withoutFrames: 'The receiver sent nothing inside {{span}} MHz during this session.',
+    unreadable: 'The spectrum of this session could not be read. Its log and notes are safe.',
+    touchHint: 'Touch to read a value, pinch to zoom.',
+    timeHint: 'Touch a time in the waterfall to see its spectrum.',
+    velocityVaries:
+      'The velocity correction changed during this session. For velocities, touch a time in Waterfall.',
+    referenced: 'Reference subtracted',
+  },
+
+  summaries: {
+    empty: 'Spectrum from {{min}} to {{max}} megahertz, with no signal yet.',
+    spectrum: '{{name}} spectrum from {{min}} to {{max}} megahertz.',
+    highest: 'Highest point {{level}} decibels at {{frequency}} megahertz.',
+    velocity: 'Velocity axis from {{from}} to {{to}} kilometres per second.',
+    waterfall: 'Waterfall from {{from}} to {{to}} UT.',
+    power: 'Power from {{from}} to {{to}} UT, between {{min}} and {{max}} decibels.',
+    emptyPower: 'Power against time, with no signal yet.',
+    rightAscension: 'Right ascension from {{from}} to {{to}}.',
+    events_one: '{{count}} event.',
+    events_other: '{{count}} events.',
+    gaps_one: '{{count}} gap.',
+    gaps_other: '{{count}} gaps.',
+  },
+
+  image: {
+    average: 'Average of {{duration}}',
+    pointing: '{{pointing}} (J2000)',
+    driftPointing: 'Drift scan from {{pointing}} (J2000)',
+    bursts_one: '{{count}} burst',
+    bursts_other: '{{count}} bursts',
+    signature: 'Feedhorn',
+  },
+}

@@ -1,0 +1,30 @@
+import { subtractReference } from './referenceSubtraction.js'
+import { getDefaultSmoothingBinCount, smoothSpectrum } from './smoothing.js'
+
+/**
+ * A spectrum as it is plotted: `{ spectrum, stepMHz, smoothingBinCount, isReferenced }`, or null
+ * for an empty one. A null `smoothingBinCount` selects the default for the spectrum's bin width.
+ */
+export function createSpectrumView(spectrum, { reference = null, smoothingBinCount = 1 } = {}) {
+  if (!spectrum || spectrum.length === 0) return null
+  const stepMHz = Math.min(...spectrum.map((segment) => segment.stepMHz))
+  const binCount = smoothingBinCount ?? getDefaultSmoothingBinCount(stepMHz)
+  const difference = reference && subtractReference(spectrum, reference)
+  return {
+    spectrum: smoothSpectrum(difference ?? spectrum, binCount),
+    stepMHz,
+    smoothingBinCount: binCount,
+    isReferenced: Boolean(difference),
+  }
+}
+
+/** Only the average is smoothed and referenced. The other views show what the readouts measure. */
+export function readSpectrumView(source, view, { reference, smoothingBinCount }) {
+  const options = view === 'average' ? { reference, smoothingBinCount } : {}
+  return createSpectrumView(source?.getSpectrum(view), options)
+}
+
+/** How far wide bins and smoothing spread a narrow interferer to each side, in MHz. */
+export function getSpreadMHz({ stepMHz, smoothingBinCount }) {
+  return stepMHz * (1 + smoothingBinCount / 2)
+}

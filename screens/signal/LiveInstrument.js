@@ -1,0 +1,143 @@
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { AppText } from '../../components/AppText.js'
+import { Icon } from '../../components/Icon.js'
+import { useLayoutSize } from '../../components/plots/useLayoutSize.js'
+import { SegmentedControl } from '../../components/SegmentedControl.js'
+import { sortCandidates } from '../../domain/spectrum/display/candidateOrder.js'
+import { getLineViewport } from '../../domain/spectrum/display/viewport.js'
+import { isBurstSession } from '../../domain/spectrum/display/waterfallView.js'
+import { useJournalStore, useRecordingStore } from '../../hooks/useStores.js'
+import { CandidateStrip } from './CandidateStrip.js'
+import { LivePowerPlot, LiveSpectrumPlot } from './LivePlots.js'
+import { LiveTools } from './LiveTools.js'
+import { PlotFrame } from './PlotFrame.js'
+import { useSmoothing } from './useSmoothing.js'
+import { useFrequencyViewport } from './useViewport.js'
+
+const VIEWS = ['live', 'average', 'peakHold', 'power']
+const REPORTED_SEARCH_STATUSES = ['binsTooWide', 'bandTooNarrow']
+// Below this height the candidates and the tools share one row, to leave room for the plot.
+const MIN_REGULAR_HEIGHT = 470
+const FILL_STYLE = { flex: 1 }
+
+function selectHasSignal({ source }) {
+  return Boolean(source?.getCoveredRange() || source?.getSpectrum('live')?.length)
+}
+
+function LineSearchNote({ session }) {
+  const { t } = useTranslation('plots')
+  const status = useRecordingStore((state) => state.lineSearchStatus)
+  if (isBurstSession(session) || !REPORTED_SEARCH_STATUSES.includes(status)) return null
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon name="information-circle-outline" size={16} color="secondary" />
+      <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.3} className="flex-1">
+        {t(`lineSearch.${status}`)}
+      </AppText>
+    </View>
+  )
+}
+
+function Instrument({ entry, isLandscape, cursorMHz, onCursorChange, onOpenNotes, overlay }) {
+  const { session, events } = entry
+  const { t } = useTranslation('plots')
+  const candidates = useMemo(() => sortCandidates(entry.candidates), [entry.candidates])
+  const hasSignal = useRecordingStore(selectHasSignal)
+  const [view, setView] = useState('live')
+  const [size, onLayout] = useLayoutSize()
+  const viewportControl = useFrequencyViewport(session)
+  const smoothing = useSmoothing()
+
+  function showCandidate({ method, observedMHz }) {
+    // An integrated line shows only in the average, and a past hit only in the peak hold.
+    setView(method === 'integrated' ? 'average' : 'peakHold')
+    viewportControl.showRange(getLineViewport(observedMHz))
+    if (method === 'threshold') onCursorChange(observedMHz)
+  }
+
+  function selectView(nextView) {
+    setView(nextView)
+    // Mark Event would otherwise record the frequency of a cursor that is not visible.
+    if (nextView === 'power') onCursorChange(null)
+  }
+
+  const hasCandidates = candidates.length > 0
+  const isShort = size !== null && size.height < MIN_REGULAR_HEIGHT
+  const isCompact = isLandscape || (isShort && hasCandidates)
+  const banner = hasSignal ? overlay : null
+
+  const viewSwitch = (
+    <SegmentedControl
+      options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+      value={view}
+      onChange={selectView}
+    />
+  )
+  const candidateStrip = hasCandidates && (
+    <CandidateStrip
+      session={session}
+      candidates={candidates}
+      isCompact={isCompact}
+      onSelect={showCandidate}
+    />
+  )
+
+  return (
+    <View className={`flex-1 ${isLandscape ? 'gap-1.5' : 'gap-2.5'}`} onLayout={onLayout}>
+      {!isLandscape && viewSwitch}
+      <View className="flex-1">
+        <PlotFrame style={FILL_STYLE}>
+          {(plotSize) =>
+            view === 'power' ? (
+              <LivePowerPlot size={plotSize} session={session} events={events} banner={banner} />
+            ) : (
+              <LiveSpectrumPlot
+                size={plotSize}
+                session={session}
+                events={events}
+                candidates={candidates}
+                view={view}
+                viewportControl={viewportControl}
+                smoothing={smoothing}
+                cursorMHz={cursorMHz}
+                onCursorChange={onCursorChange}
+                banner={banner}
+              />
+            )
+          }
+        </PlotFrame>
+        {!hasSignal && overlay ? (
+          <View className="absolute inset-0 items-center justify-center pl-10">
+            <View className="w-full max-w-[340px] px-2">{overlay}</View>
+          </View>
+        ) : null}
+      </View>
+      <LineSearchNote session={session} />
+      <View className={isCompact ? 'flex-row items-center gap-1.5' : 'gap-1.5'}>
+        {isLandscape && <View className="w-[272px]">{viewSwitch}</View>}
+        {(isCompact || hasCandidates) && (
+          <View className={isCompact ? 'flex-1' : ''}>{candidateStrip}</View>
+        )}
+        <LiveTools
+          viewportControl={viewportControl}
+          hasSignal={hasSignal}
+          canFit={view !== 'power'}
+          hasLabels={!isCompact}
+          onOpenNotes={onOpenNotes}
+        />
+      </View>
+    </View>
+  )
+}
+
+/**
+ * Everything on Live between the readouts and the session buttons. `overlay`, the receiver's
+ * state, is centred over empty axes, and sits at the bottom of the plot once there is a trace.
+ */
+export function LiveInstrument({ sessionId, ...instrumentProps }) {
+  const entry = useJournalStore((state) => state.entries[sessionId])
+  return entry ? <Instrument key={sessionId} entry={entry} {...instrumentProps} /> : null
+}

@@ -1,0 +1,144 @@
+// The only components of the instrument that render again for each frame.
+
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { formatElapsedTime, MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
+import { isBurstSession } from '../../domain/spectrum/display/waterfallView.js'
+import { useCurrentTime } from '../../hooks/useCurrentTime.js'
+import { useLibraryStore, useRecordingStore } from '../../hooks/useStores.js'
+import { FrequencyCursorBar, TimeCursorBar } from './CursorBars.js'
+import { PowerPanel } from './PowerPanel.js'
+import { getSmoothingLabel, SmoothingBar } from './SmoothingBar.js'
+import { SpectrumPanel } from './SpectrumPanel.js'
+import { useLsrCorrectionAt, useSessionLsrCorrection } from './useLsrCorrection.js'
+import { useSpectrumView, useWaterfallView } from './useSignalViews.js'
+
+// An average changes too slowly to be worth referencing and smoothing at the redraw rate.
+const AVERAGE_INTERVAL_MS = 500
+const LINE_WATERFALL_FRACTION = 0.42
+const BURST_WATERFALL_FRACTION = 0.66
+
+/** Stacks bars over the bottom of the plot, where they cover only the oldest waterfall rows. */
+function BarStack({ isAboveAxis, children }) {
+  const bottomClass = isAboveAxis ? 'bottom-7' : 'bottom-0'
+  return (
+    <View
+      pointerEvents="box-none"
+      className={`absolute left-2 right-0 items-center ${bottomClass}`}
+    >
+      <View pointerEvents="box-none" className="w-full max-w-[440px] gap-1.5">
+        {children}
+      </View>
+    </View>
+  )
+}
+
+export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...panelProps }) {
+  const { session, cursorMHz } = panelProps
+  const { t } = useTranslation('plots')
+  const source = useRecordingStore((state) => state.source)
+  const revision = useRecordingStore((state) => state.revision)
+  const timeMs = useRecordingStore((state) => state.lastFrameMs ?? 0)
+  const isReceiving = useRecordingStore((state) => state.receiverStatus === 'receiving')
+  const masks = useLibraryStore((state) => state.masks)
+
+  const isAverage = view === 'average'
+  const spectrumView = useSpectrumView({
+    source,
+    view,
+    smoothingBinCount: smoothing.binCount,
+    revision: isAverage ? Math.floor(timeMs / AVERAGE_INTERVAL_MS) : revision,
+  })
+  const waterfallView = useWaterfallView({
+    waterfall: source?.getWaterfall('recent') ?? source?.getWaterfall('session'),
+    reference: source?.getReference(),
+    session,
+    masks,
+  })
+
+  const currentCorrection = useLsrCorrectionAt(session, useCurrentTime(MS_PER_MINUTE))
+  const sessionCorrection = useSessionLsrCorrection(session)
+  const lsrCorrectionKmPerS = view === 'live' ? currentCorrection : sessionCorrection
+
+  function moveCursor({ frequencyMHz }) {
+    smoothing.closeBar()
+    onCursorChange(frequencyMHz)
+  }
+
+  const hasAverage = isAverage && spectrumView !== null
+  const isSmoothingOpen = hasAverage && smoothing.isBarOpen
+  const duration = hasAverage && formatElapsedTime(source.getIntegrationSeconds())
+  return (
+    <>
+      <SpectrumPanel
+        {...panelProps}
+        masks={masks}
+        view={view}
+        spectrumView={spectrumView}
+        timeMs={timeMs}
+        waterfall={{
+          view: waterfallView,
+          heightFraction: isBurstSession(session)
+            ? BURST_WATERFALL_FRACTION
+            : LINE_WATERFALL_FRACTION,
+          isCurrent: isReceiving && session.status === 'recording',
+          minDurationMs: MS_PER_MINUTE,
+        }}
+        lsrCorrectionKmPerS={lsrCorrectionKmPerS}
+        onTouch={moveCursor}
+        caption={hasAverage ? t('integrationTime', { duration }) : null}
+        action={hasAverage ? getSmoothingLabel(t, spectrumView) : null}
+        onAction={smoothing.toggleBar}
+      />
+      <BarStack isAboveAxis={!waterfallView}>
+        {banner}
+        {isSmoothingOpen && (
+          <SmoothingBar
+            binCount={spectrumView.smoothingBinCount}
+            stepMHz={spectrumView.stepMHz}
+            onChange={smoothing.setBinCount}
+            onClose={smoothing.closeBar}
+          />
+        )}
+        {!isSmoothingOpen && cursorMHz !== null && (
+          <FrequencyCursorBar
+            cursorMHz={cursorMHz}
+            spectrumView={spectrumView}
+            lsrCorrectionKmPerS={lsrCorrectionKmPerS}
+            onClose={() => onCursorChange(null)}
+          />
+        )}
+      </BarStack>
+    </>
+  )
+}
+
+export function LivePowerPlot({ size, session, events, banner }) {
+  const series = useRecordingStore((state) => state.source?.getPowerSeries() ?? null)
+  const [cursorMs, setCursorMs] = useState(null)
+  return (
+    <>
+      <PowerPanel
+        size={size}
+        session={session}
+        events={events}
+        series={series}
+        cursorMs={cursorMs}
+        onCursorChange={setCursorMs}
+      />
+      <BarStack isAboveAxis>
+        {banner}
+        {series && cursorMs !== null && (
+          <TimeCursorBar
+            cursorMs={cursorMs}
+            series={series}
+            session={session}
+            onClose={() => setCursorMs(null)}
+          />
+        )}
+      </BarStack>
+    </>
+  )
+}

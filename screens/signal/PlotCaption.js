@@ -1,0 +1,43 @@
+import { memo } from 'react'
+import { View } from 'react-native'
+
+import { AppText } from '../../components/AppText.js'
+import { Icon } from '../../components/Icon.js'
+import { Touchable } from '../../components/Touchable.js'
+
+function CaptionText({ color = 'secondary', ...textProps }) {
+  return (
+    <AppText
+      variant="caption"
+      color={color}
+      isTabular
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.15}
+      {...textProps}
+    />
+  )
+}
+
+/** The row above a plot. Its one action extends down over the plot to be 48 points high. */
+export const PlotCaption = memo(function PlotCaption({ caption, axisTitle, action, onAction }) {
+  return (
+    <View pointerEvents="box-none" className="absolute left-2 right-0 top-0 flex-row items-start">
+      <View pointerEvents="none" className="flex-1">
+        <CaptionText>{caption}</CaptionText>
+      </View>
+      {axisTitle ? <CaptionText>{axisTitle}</CaptionText> : null}
+      <View pointerEvents="box-none" className={axisTitle ? 'flex-1 items-end' : 'items-end'}>
+        {action ? (
+          <Touchable isFlat aria-label={action} onPress={onAction} className="h-12 max-w-full pl-1">
+            <View className="flex-row items-center gap-0.5">
+              <CaptionText color="accentText" className="shrink">
+                {action}
+              </CaptionText>
+              <Icon name="chevron-forward" size={12} color="accentText" />
+            </View>
+          </Touchable>
+        ) : null}
+      </View>
+    </View>
+  )
+})

@@ -1,0 +1,39 @@
+import { useMemo } from 'react'
+
+import { useDisposeReplaced } from '../../components/plots/useDisposeReplaced.js'
+import {
+  createThemeColorTable,
+  createWaterfallImage,
+} from '../../components/plots/waterfallImage.js'
+import { getWaterfallTimeRange } from '../../components/plots/waterfallPlot.js'
+import { useTheme } from '../../components/ThemeProvider.js'
+import { useRightAscensionRange } from './useRightAscensionRange.js'
+
+/**
+ * The options of drawWaterfallPlot that change only with the rows, the viewport or the theme, or
+ * null without a `waterfallView`.
+ */
+export function useWaterfallLayer({ waterfallView, session, area, viewport, minDurationMs }) {
+  const theme = useTheme()
+  const colorTable = useMemo(() => createThemeColorTable(theme), [theme])
+  const width = area && Math.round(area.width)
+  const image = useMemo(
+    () =>
+      waterfallView && width
+        ? createWaterfallImage({ ...waterfallView, colorTable, viewport, width })
+        : null,
+    [waterfallView, colorTable, viewport, width]
+  )
+  useDisposeReplaced(image)
+
+  const waterfall = waterfallView?.waterfall
+  const timeRange = useMemo(
+    () => waterfall && getWaterfallTimeRange(waterfall, minDurationMs),
+    [waterfall, minDurationMs]
+  )
+  const raRangeDeg = useRightAscensionRange(session, timeRange)
+  return useMemo(
+    () => image && { area, image, waterfall, timeRange, raRangeDeg },
+    [area, image, waterfall, timeRange, raRangeDeg]
+  )
+}
