@@ -31,10 +31,11 @@ function useAngleError(text, parseText, isRequiredShown) {
   }, [text, settledText])
 
   const { errorCode } = parseText(text)
+  const isTyping = isFocused && text !== settledText
   const isErrorShown =
     text.trim() === ''
       ? isRequiredShown || (wasVisited && !isFocused)
-      : !isFocused || text === settledText
+      : !isTyping || errorCode?.endsWith('Range')
   return {
     message: errorCode && isErrorShown ? t(`errors.${errorCode}`) : null,
     onFocus: () => setIsFocused(true),

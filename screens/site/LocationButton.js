@@ -12,9 +12,8 @@ export function LocationButton({ onLocate }) {
 
   useEffect(() => cancelLocating, [cancelLocating])
 
-  async function requestFix() {
-    const site = await locateSite()
-    if (site) onLocate(site)
+  function requestFix() {
+    locateSite().then((site) => site && onLocate(site))
   }
 
   return (

@@ -11,8 +11,9 @@ import { TabHeader } from '../../components/ScreenHeader.js'
 import { SectionTitle } from '../../components/Section.js'
 import { MissingSiteNotice } from '../../components/sky/PointingSummary.js'
 import { useDeferredTime } from '../../components/sky/useDeferredTime.js'
+import { isInProgress } from '../../domain/journal/summary.js'
 import { sortTargetsByName } from '../../domain/sky/targetOrder.js'
-import { useLibraryStore, useRecordingStore, useSettingsStore } from '../../hooks/useStores.js'
+import { useJournalStore, useLibraryStore, useSettingsStore } from '../../hooks/useStores.js'
 import { BrightSourceList } from './BrightSourceList.js'
 import { TargetRow } from './TargetRow.js'
 import { TargetSheet } from './TargetSheet.js'
@@ -38,7 +39,7 @@ export function TargetsScreen({ navigation }) {
   const saveTarget = useLibraryStore((state) => state.saveTarget)
   const deleteTarget = useLibraryStore((state) => state.deleteTarget)
   const site = useSettingsStore((state) => state.settings.site)
-  const isSessionInProgress = useRecordingStore((state) => state.sessionId !== null)
+  const isSessionInProgress = useJournalStore((state) => state.summaries.some(isInProgress))
   const bands = useBands()
   const timeMs = useDeferredTime()
   const [openTarget, setOpenTarget] = useState(null)
