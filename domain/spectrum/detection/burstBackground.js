@@ -7,9 +7,14 @@ const RISE_TIME_CONSTANT_MS = 300_000
 // A level below the background proves that the background is too high.
 const FALL_TIME_CONSTANT_MS = 30_000
 const NOISE_STEP_COUNT = 60
+const RECENT_STEP_COUNT = 30
 // Mean absolute difference of two samples of a unit normal distribution: 2 / √π.
 const NORMAL_MEAN_DIFFERENCE = 1.128
-const MIN_NOISE_MULTIPLE = 2
+// A dropout or a switch is not noise, so one change counts for no more than this plus 3 sigma.
+const MAX_EXCESS_CHANGE_DB = 2
+const FALL_SIGMA = 2
+// Low for one channel, but most channels of a window must exceed it at once.
+const RAISED_SIGMA = 1.5
 // A burst fills an eighth of a band, or half of its own frequency in a sweep of several octaves.
 const WINDOW_BAND_FRACTION = 1 / 8
 const WINDOW_FREQUENCY_FRACTION = 1 / 2
@@ -30,7 +35,7 @@ function computeWindowSizes({ minMHz, maxMHz, channelCount, channelWidthMHz }) {
       frequencyMHz * WINDOW_FREQUENCY_FRACTION
     )
     const size = Math.round(Math.max(windowMHz, minWindowMHz) / channelWidthMHz)
-    return Math.min(channelCount, Math.max(MIN_WINDOW_CHANNEL_COUNT, size))
+    return Math.max(MIN_WINDOW_CHANNEL_COUNT, size)
   })
 }
 
@@ -41,12 +46,14 @@ export function createBackground(layout) {
     levelsDb: new Float64Array(layout.channelCount).fill(NaN),
     noiseDb: new Float64Array(layout.channelCount),
     stepCounts: new Uint32Array(layout.channelCount),
+    recentLevelsDb: [],
   }
 }
 
 /** Call only for a step without a burst. `previousLevelsDb` are the levels of the step before. */
 export function updateBackground(background, { levelsDb, startMs, endMs }, previousLevelsDb) {
   const { levelsDb: backgroundDb, noiseDb, stepCounts } = background
+  background.recentLevelsDb = [...background.recentLevelsDb, levelsDb].slice(-RECENT_STEP_COUNT)
   const riseWeight = 1 - Math.exp(-(endMs - startMs) / RISE_TIME_CONSTANT_MS)
   const fallWeight = 1 - Math.exp(-(endMs - startMs) / FALL_TIME_CONSTANT_MS)
   for (let channel = 0; channel < levelsDb.length; channel++) {
@@ -55,9 +62,12 @@ export function updateBackground(background, { levelsDb, startMs, endMs }, previ
     const stepCount = ++stepCounts[channel]
     if (stepCount === 1) backgroundDb[channel] = levelDb
     const excessDb = levelDb - backgroundDb[channel]
-    const weight = excessDb < -MIN_NOISE_MULTIPLE * noiseDb[channel] ? fallWeight : riseWeight
+    const weight = excessDb < -FALL_SIGMA * noiseDb[channel] ? fallWeight : riseWeight
     backgroundDb[channel] += excessDb * Math.max(weight, 1 / stepCount)
-    const changeDb = Math.abs(levelDb - previousLevelsDb[channel]) / NORMAL_MEAN_DIFFERENCE
+    const changeDb = Math.min(
+      Math.abs(levelDb - previousLevelsDb[channel]) / NORMAL_MEAN_DIFFERENCE,
+      MAX_EXCESS_CHANGE_DB + 3 * noiseDb[channel]
+    )
     if (stepCount === 1 || Number.isNaN(changeDb)) continue
     noiseDb[channel] += (changeDb - noiseDb[channel]) / Math.min(stepCount - 1, NOISE_STEP_COUNT)
   }
@@ -91,7 +101,7 @@ export function findBroadbandExcess(background, upperDb, lowerDb, minExcessDb) {
   for (let index = 0; index < channels.length; index++) {
     const channel = channels[index]
     const excessDb = upperDb[channel] - lowerDb[channel]
-    const isRaised = excessDb >= minExcessDb && excessDb >= MIN_NOISE_MULTIPLE * noiseDb[channel]
+    const isRaised = excessDb >= minExcessDb && excessDb >= RAISED_SIGMA * noiseDb[channel]
     excessesDb.push(excessDb)
     cumulativeCounts.push(cumulativeCounts[index] + (isRaised ? 1 : 0))
     cumulativeDb.push(cumulativeDb[index] + excessDb)
@@ -101,7 +111,7 @@ export function findBroadbandExcess(background, upperDb, lowerDb, minExcessDb) {
   let endIndex = 0
   let strongest = { meanDb: -Infinity }
   for (let start = 0; start < channels.length; start++) {
-    const size = windowSizes[channels[start]]
+    const size = Math.min(windowSizes[channels[start]], channels.length)
     const end = start + size
     if (end > channels.length) break
     if (cumulativeCounts[end] - cumulativeCounts[start] < MIN_WINDOW_FILL * size) continue

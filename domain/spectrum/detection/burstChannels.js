@@ -1,5 +1,6 @@
 // Reduces frames of any grid, rate and hop order to one level for each channel and time step.
 
+import { getEnclosingRange } from '../grid.js'
 import { isMasked } from './masks.js'
 
 const MAX_CHANNEL_COUNT = 192
@@ -12,7 +13,7 @@ const MIN_STEP_MS = 750
 const MAX_STEP_MS = 60_000
 
 /** Equal channels from `minMHz` to `maxMHz`, none narrower than a bin of `stepMHz`. */
-function createLayout({ minMHz, maxMHz, stepMHz }) {
+function createLayout({ minMHz, maxMHz }, stepMHz) {
   const channelCount = Math.min(MAX_CHANNEL_COUNT, Math.round((maxMHz - minMHz) / stepMHz))
   return { minMHz, maxMHz, channelCount, channelWidthMHz: (maxMHz - minMHz) / channelCount }
 }
@@ -26,16 +27,6 @@ function isSameCoverage(layout, { minMHz, maxMHz }) {
     minMHz > layout.minMHz - toleranceMHz &&
     maxMHz < layout.maxMHz + toleranceMHz
   )
-}
-
-function measureCoverage(hops) {
-  const coverage = { minMHz: Infinity, maxMHz: -Infinity, stepMHz: 0 }
-  for (const { startMHz, stepMHz, binCount } of hops) {
-    coverage.minMHz = Math.min(coverage.minMHz, startMHz - stepMHz / 2)
-    coverage.maxMHz = Math.max(coverage.maxMHz, startMHz + (binCount - 0.5) * stepMHz)
-    coverage.stepMHz = Math.max(coverage.stepMHz, stepMHz)
-  }
-  return coverage
 }
 
 // Averaging in dB keeps one strong carrier from dominating its channel.
@@ -93,9 +84,9 @@ export function createChannelAverager(initialMasks) {
     const hops = [...hopsByGrid.values()]
     hopsByGrid.clear()
     if (hops.length === 0) return null
-    const coverage = measureCoverage(hops)
+    const coverage = getEnclosingRange(hops)
     if (layout === null || !isSameCoverage(layout, coverage)) {
-      layout = createLayout(coverage)
+      layout = createLayout(coverage, Math.max(...hops.map((hop) => hop.stepMHz)))
       return null
     }
     return { layout, levelsDb: computeChannelLevels(hops, layout, masks), startMs, endMs }

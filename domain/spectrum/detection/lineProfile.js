@@ -13,6 +13,8 @@ const MAX_EDGE_MHZ = 0.3
 // A mask or a hop seam is bridged. A wider gap stays a gap.
 const MAX_BRIDGED_GAP_MHZ = 0.085
 const MAX_ROUGHNESS_BIN_COUNT = 5
+// Samples on each side: wider than a narrow line, and less than half a period of passband ripple.
+const TREND_RADIUS = 10
 // Noise gain of the fourth difference (1, −4, 6, −4, 1).
 const FOURTH_DIFFERENCE_GAIN = Math.sqrt(70)
 // Medians and the spike filter average noise less efficiently than a mean.
@@ -102,8 +104,24 @@ function filterExtremes(values, selectExtreme) {
 
 // A morphological opening and closing over three samples. Unlike a median it also removes a comb
 // of spikes on every second sample, and unlike a mean it leaves the flanks of a line unchanged.
+function openAndClose(values) {
+  return [Math.min, Math.max, Math.max, Math.min].reduce(filterExtremes, values)
+}
+
+function computeTrend(values) {
+  return values.map((_, index) => {
+    const radius = Math.min(TREND_RADIUS, index, values.length - 1 - index)
+    let sum = 0
+    for (let other = index - radius; other <= index + radius; other++) sum += values[other]
+    return sum / (2 * radius + 1)
+  })
+}
+
+// On a slope the filter would leave a shelf in place of each spike, so the slope is taken out.
 function removeSpikesAndNotches(levelsDb) {
-  return [Math.min, Math.max, Math.max, Math.min].reduce(filterExtremes, levelsDb)
+  const trendDb = computeTrend(openAndClose(levelsDb))
+  const detrendedDb = openAndClose(levelsDb.map((levelDb, index) => levelDb - trendDb[index]))
+  return detrendedDb.map((levelDb, index) => levelDb + trendDb[index])
 }
 
 function interpolateCells(samples, values, { minMHz, maxMHz }) {
@@ -125,6 +143,7 @@ function interpolateCells(samples, values, { minMHz, maxMHz }) {
 /**
  * Returns the thermal `noiseDb` of one cell, and for each cell (NaN without usable data):
  * - `levelsDb`: the level without spikes, notches and masked bins;
+ * - `removedDb`: what the spike filter took from that level;
  * - `spikesDb`: how far the highest bin nearby, masked or not, exceeds that level;
  * - `roughnessDb`: the scatter from bin to bin.
  */
@@ -135,8 +154,9 @@ export function computeProfile(spectrum, masks) {
   const samples = allSamples.filter(
     ({ offsetMHz }) => !isMasked(masks, HYDROGEN_LINE.restMHz + offsetMHz)
   )
-  const filteredLevelsDb = removeSpikesAndNotches(samples.map((sample) => sample.levelDb))
-  const levelsDb = interpolateCells(samples, filteredLevelsDb, usableOffsets)
+  const sampleLevelsDb = samples.map((sample) => sample.levelDb)
+  const unfilteredDb = interpolateCells(samples, sampleLevelsDb, usableOffsets)
+  const levelsDb = interpolateCells(samples, removeSpikesAndNotches(sampleLevelsDb), usableOffsets)
   const samplePeaksDb = allSamples.map((sample) => sample.peakDb)
   const peaksDb = interpolateCells(
     allSamples,
@@ -147,6 +167,7 @@ export function computeProfile(spectrum, masks) {
   return {
     noiseDb: measureNoise(samples),
     levelsDb,
+    removedDb: unfilteredDb.map((levelDb, cell) => levelDb - levelsDb[cell]),
     spikesDb: peaksDb.map((peakDb, cell) => peakDb - levelsDb[cell]),
     roughnessDb: interpolateCells(samples, sampleRoughnessDb, usableOffsets),
   }

@@ -21,9 +21,18 @@ const PEDESTAL_SPIKE_FRACTION = 0.5
 // The highest bin of thermal noise is below twice its value in the quietest cells.
 const QUIET_QUANTILE = 0.1
 const THERMAL_SPIKE_FACTOR = 2
+// The spike filter flattens the top of a 60 kHz line by this fraction of its height.
+const MAX_RESTORED_FRACTION = 0.07
 const MIN_SMOOTHING_MHZ = 0.015
 // Smoothing grows with the ratio of noise to height, so a strong line keeps its structure.
 const SMOOTHING_MHZ_PER_NOISE_RATIO = 0.2
+
+function restorePeaks({ removedDb }, { excessDb, heightDb }) {
+  const limitDb = MAX_RESTORED_FRACTION * heightDb
+  return excessDb.map(
+    (levelDb, cell) => levelDb + Math.max(-limitDb, Math.min(limitDb, removedDb[cell]))
+  )
+}
 
 // NaN when the data end before the level has fallen to half.
 function findHalfMaximum(valuesDb, peakCell, direction) {
@@ -83,7 +92,7 @@ export function measureLine(profile, peak) {
   const { excessDb, heightDb, smoothingMHz, significanceSigma } = peak
   const neededSmoothingMHz = (SMOOTHING_MHZ_PER_NOISE_RATIO * profile.noiseDb) / heightDb
   const valuesDb = smoothCells(
-    excessDb,
+    restorePeaks(profile, peak),
     Math.min(smoothingMHz, Math.max(MIN_SMOOTHING_MHZ, neededSmoothingMHz))
   )
   const cell = findHighestCell(valuesDb, peak.cell)

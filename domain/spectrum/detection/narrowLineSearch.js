@@ -31,8 +31,11 @@ const FULL_WEIGHT_ROUGHNESS = 1.5
 const ROUGHNESS_RADIUS = 2
 // The spike filter makes the residuals of about this many adjacent cells equal.
 const CORRELATED_CELL_COUNT = 3
-// Higher than for the broad search, because a local polynomial leaves less structure to measure.
-const MIN_SIGNIFICANCE_SIGMA = 8
+// The fit absorbs about two thirds of the variance of any structure, which then no longer shows.
+const STRUCTURE_VARIANCE_FACTOR = 3
+const MIN_SIGNIFICANCE_SIGMA = 5.5
+// The shoulder of a dip fits as a line too, but far less well than the dip itself.
+const MAX_SHOULDER_FRACTION = 0.8
 
 // Hydrogen is as smooth from bin to bin as thermal noise; a cluster of spikes is rougher.
 function computeWeights({ roughnessDb }) {
@@ -78,7 +81,8 @@ function fitLine({ levelsDb, cells, noiseDb }, weights, centerCell, widthMHz) {
     excessDb[cell] = residualDb + heightDb * rows[index][0]
   })
   const residualVariance = squareSum / (windowCells.length - coefficients.length)
-  const variance = Math.max(noiseDb ** 2, CORRELATED_CELL_COUNT * residualVariance)
+  const structureVariance = Math.max(0, CORRELATED_CELL_COUNT * residualVariance - noiseDb ** 2)
+  const variance = noiseDb ** 2 + STRUCTURE_VARIANCE_FACTOR * structureVariance
   const significanceSigma = heightDb / Math.sqrt(variance * covariance[0][0])
   return { cell: centerCell, excessDb, smoothingMHz: widthMHz / 2, heightDb, significanceSigma }
 }
@@ -100,12 +104,11 @@ export function searchNarrowLine(profile) {
     .sort((left, right) => right.significanceSigma - left.significanceSigma)
   if (peakFits.length === 0) return null
 
-  // The shoulder of a dip fits as a line too, but less well than the dip itself.
   const invertedDb = filteredDb.map((levelDb) => -levelDb)
   const dipFits = fitLines(findPeakCells(invertedDb, searchedCells).slice(0, 1))
   const dipSigma = Math.max(...dipFits.map((fit) => -fit.significanceSigma))
   const lines = peakFits
-    .filter((fit) => fit.significanceSigma > dipSigma)
+    .filter((fit) => fit.significanceSigma > MAX_SHOULDER_FRACTION * dipSigma)
     .map((fit) => measureLine(profile, fit))
   return lines.find((line) => line !== null) ?? null
 }
