@@ -10,7 +10,7 @@ async function* readLines(stream, inputName) {
   let partialLine = ''
   try {
     for await (const chunk of stream.setEncoding('utf8')) {
-      const lines = chunk.split('\n')
+      const lines = chunk.split(/\r\n?|\n/)
       lines[0] = partialLine + lines[0]
       partialLine = lines.pop()
       yield* lines
@@ -34,7 +34,7 @@ export async function* readRecords(stream, { inputName, formatName, parseLine, o
 
   for await (const line of readLines(stream, inputName)) {
     lineNumber += 1
-    // trim() also removes a carriage return and a byte order mark.
+    // trim() also removes a byte order mark.
     const text = line.trim()
     if (text === '') continue
     const result = parseLine(text)

@@ -21,6 +21,16 @@ const TIME_PATTERN = /^\d\d?:\d\d:\d\d(\.\d+)?$/
 // Windows prints infinity and NaN as -1.#J, 1.#R and the like, which parseFloat reads as ±1.
 const NON_FINITE_PATTERN = /^[-+]?(inf(inity)?|nan(\(\w+\))?|1\.#\w+)$/i
 
+/** A spreadsheet may have saved the row with quotes, tabs, or semicolons and decimal commas. */
+function splitFields(text) {
+  const unquotedText = text.replaceAll('"', '')
+  const fields = /[;\t]/.test(text)
+    ? unquotedText.replaceAll(',', '.').split(/[;\t]/)
+    : unquotedText.split(',')
+  while (fields.at(-1)?.trim() === '') fields.pop()
+  return fields.map((field) => field.trim())
+}
+
 function parseNumber(text) {
   return text === '' ? NaN : Number(text)
 }
@@ -53,8 +63,7 @@ function findBinLayout({ lowHz, highHz, stepHz, levelCount, hasDecimals }) {
  * `startHz` is the centre of bin 0; `power` is linear, with NaN where the level is not finite.
  */
 export function parseSweepRow(text) {
-  const fields = text.split(',').map((field) => field.trim())
-  while (fields.at(-1) === '') fields.pop()
+  const fields = splitFields(text)
   if (fields.length <= HEADER_FIELD_COUNT) {
     return { problem: `expected at least 7 comma-separated fields in ${quoteText(text)}` }
   }

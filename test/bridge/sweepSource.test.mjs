@@ -187,6 +187,18 @@ test('CRLF, a BOM, blank lines and rows split across reads make no difference', 
   assert.deepEqual(problems, [])
 })
 
+for (const [name, convertRow] of [
+  ['semicolons and decimal commas', (row) => row.replaceAll(', ', ';').replaceAll('.', ',')],
+  ['tabs', (row) => row.replaceAll(', ', '\t')],
+  ['quoted fields', (row) => row.replace(/[^,\n]+/g, '"$&"')],
+  ['empty trailing fields', (row) => row.replace('\n', ',,\n')],
+  ['carriage returns', (row) => row.replace('\n', '\r')],
+]) {
+  test(`a file saved with ${name} gives the same frames`, async () => {
+    assert.deepEqual(await readFrames(TWO_SWEEPS.map(convertRow)), await readFrames(TWO_SWEEPS))
+  })
+}
+
 for (const [name, chunks, message] of [
   ['empty input', [], /is empty/],
   ['another CSV file', ['name,ra,dec\nCyg A,299.9,40.7\n'], /is not rtl_power.*line 1/],
