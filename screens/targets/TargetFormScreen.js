@@ -12,8 +12,8 @@ import { CoordinateFields } from '../../components/sky/CoordinateFields.js'
 import { PointingSummary } from '../../components/sky/PointingSummary.js'
 import { MAX_TARGET_NAME_LENGTH } from '../../domain/journal/sessionSchema.js'
 import { formatCoordinatePair, parseCoordinatePair } from '../../domain/sky/coordinatePairs.js'
+import { useBands } from '../../hooks/useBands.js'
 import { useLibraryStore } from '../../hooks/useStores.js'
-import { useBands } from './useBands.js'
 
 function createDraft(target) {
   return {

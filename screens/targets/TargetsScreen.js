@@ -13,12 +13,12 @@ import { MissingSiteNotice } from '../../components/sky/PointingSummary.js'
 import { useDeferredTime } from '../../components/sky/useDeferredTime.js'
 import { isInProgress } from '../../domain/journal/summary.js'
 import { sortTargetsByName } from '../../domain/sky/targetOrder.js'
+import { useBands } from '../../hooks/useBands.js'
 import { useJournalStore, useLibraryStore, useSettingsStore } from '../../hooks/useStores.js'
 import { BrightSourceList } from './BrightSourceList.js'
 import { TargetRow } from './TargetRow.js'
 import { TargetSheet } from './TargetSheet.js'
 import { UndoSnackbar } from './UndoSnackbar.js'
-import { useBands } from './useBands.js'
 
 // The bottom padding lets the last row scroll clear of the Undo bar.
 const LIST_CONTENT_STYLE = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 72 }

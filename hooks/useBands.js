@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 
-import { BUILT_IN_BANDS } from '../../domain/journal/bands.js'
-import { useLibraryStore } from '../../hooks/useStores.js'
+import { BUILT_IN_BANDS } from '../domain/journal/bands.js'
+import { useLibraryStore } from './useStores.js'
 
 /** The built-in bands, then the observer's own. */
 export function useBands() {
