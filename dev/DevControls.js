@@ -10,6 +10,7 @@ import { Touchable } from '../components/Touchable.js'
 import { formatReceiverAddress } from '../domain/receiver/address.js'
 import { SOLAR_SCENARIOS } from '../test/fakes/fakeSolarSource.js'
 import { FAKE_RECEIVER_URL, SCENARIO_NAMES } from './receiver/fakeReceiver.js'
+import { SampleDataSection, useJournalLoader } from './sampleJournal/SampleDataSection.js'
 
 function ScenarioChips({ names, fake, onChange }) {
   return (
@@ -29,9 +30,10 @@ function ScenarioChips({ names, fake, onChange }) {
   )
 }
 
-/** A tab on the right edge that opens the controls of the fakes. */
+/** A tab on the right edge that opens the sample data and the controls of the fakes. */
 export function DevControls({ fakes: { fakeReceiver, solarSource } }) {
   const [isOpen, setIsOpen] = useState(false)
+  const loader = useJournalLoader()
   // The fakes hold their own state, so a change to one has to trigger a render.
   const [, forceRender] = useReducer((renderCount) => renderCount + 1, 0)
 
@@ -46,6 +48,7 @@ export function DevControls({ fakes: { fakeReceiver, solarSource } }) {
         <AppText variant="badge">{'D\nE\nV'}</AppText>
       </Touchable>
       <Sheet isVisible={isOpen} title="Developer controls" onClose={() => setIsOpen(false)}>
+        <SampleDataSection loader={loader} />
         <Section title={`Fake receiver at ${formatReceiverAddress(FAKE_RECEIVER_URL)}`}>
           <ScenarioChips names={SCENARIO_NAMES} fake={fakeReceiver} onChange={forceRender} />
           <ListCard>

@@ -3,6 +3,8 @@ import { useEffect } from 'react'
 
 import { useStores } from '../hooks/useStores.js'
 import { FAKE_RECEIVER_URL } from './receiver/fakeReceiver.js'
+import { loadLargeJournal } from './sampleJournal/loadLargeJournal.js'
+import { loadSampleJournal } from './sampleJournal/loadSampleJournal.js'
 
 /**
  * Preselects the fake receiver on a fresh install, and publishes `globalThis.preview`, through
@@ -17,7 +19,13 @@ export function PreviewHandle({ fakes, initialSettings }) {
     if (settings.changedNames.length === 0) {
       replaceSettings({ ...settings, receiverUrl: FAKE_RECEIVER_URL, ...initialSettings })
     }
-    globalThis.preview = { ...fakes, stores, navigation }
+    globalThis.preview = {
+      ...fakes,
+      stores,
+      navigation,
+      loadSampleJournal: () => loadSampleJournal(stores),
+      loadLargeJournal: () => loadLargeJournal(stores),
+    }
   }, [fakes, initialSettings, stores, navigation])
 
   return null
