@@ -21,14 +21,15 @@ export function createTaskQueue({ prepareTask, onFailureCountChange }) {
   const listFailedKeys = () =>
     [...unsavedWrites.keys()].filter((key) => unsavedWrites.get(key).hasFailed)
 
+  function clearRetryTimer() {
+    if (retryTimer !== null) clearTimeout(retryTimer)
+    retryTimer = null
+  }
+
   function updateFailureState() {
     const failureCount = listFailedKeys().length
-    if (failureCount === 0) {
-      clearTimeout(retryTimer)
-      retryTimer = null
-    } else {
-      retryTimer ??= setTimeout(retryFailedWrites, RETRY_INTERVAL_MS)
-    }
+    if (failureCount === 0) clearRetryTimer()
+    else retryTimer ??= setTimeout(retryFailedWrites, RETRY_INTERVAL_MS)
     onFailureCountChange(failureCount)
   }
 
@@ -57,8 +58,7 @@ export function createTaskQueue({ prepareTask, onFailureCountChange }) {
   }
 
   async function retryFailedWrites() {
-    clearTimeout(retryTimer)
-    retryTimer = null
+    clearRetryTimer()
     await Promise.all(listFailedKeys().map(scheduleWrite))
   }
 
