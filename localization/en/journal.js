@@ -1,1 +1,28 @@
-export default {}
+export default {
+  title: 'Journal',
+  search: 'Search the journal',
+  searchPlaceholder: 'Targets, notes and events',
+  clearSearch: 'Clear search',
+  allKinds: 'All',
+  sessionCount_one: '{{count}} session',
+  sessionCount_other: '{{count}} sessions',
+  matchCount: '{{matchCount}} of {{sessions}}',
+  monthTotal: '{{sessions}} · {{hours}} h',
+  burstCount_one: '{{count}} burst',
+  burstCount_other: '{{count}} bursts',
+  eventCount_one: '{{count}} event',
+  eventCount_other: '{{count}} events',
+  empty: {
+    title: 'Your journal is empty',
+    message: 'Every session is kept here, month by month, with its spectrum, events and notes.',
+  },
+  noResults: {
+    query: 'No sessions match “{{query}}”',
+    queryAndKind: 'No {{kind}} sessions match “{{query}}”',
+    kind: 'No {{kind}} sessions yet',
+    queryHint: 'Search looks at target names, notes and event labels.',
+    kindHint: 'A session’s kind is the preset that you start it from.',
+    searchAll: 'Search all sessions',
+    showAll: 'Show all sessions',
+  },
+}
