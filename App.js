@@ -26,7 +26,7 @@ export function App({ services, children }) {
     loadStores(stores).then(() => setAreStoresLoaded(true))
     return () => {
       stopWatchingDevice()
-      stores.recordingStore?.getState().dispose()
+      stores.recordingStore.getState().dispose()
     }
   }, [stores])
 

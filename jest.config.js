@@ -58,6 +58,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testMatch: PLATFORM_FREE_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
+      transform: { '\\.m?js$': 'babel-jest' },
       // Reading a global through the test sandbox is slow inside numeric loops.
       sandboxInjectedGlobals: ['Math', 'Number'],
     },

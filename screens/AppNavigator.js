@@ -7,10 +7,12 @@ import { PaperProvider } from 'react-native-paper'
 
 import { ErrorBoundary } from '../components/ErrorBoundary.js'
 import { createNavigationTheme, createPaperTheme } from '../components/libraryThemes.js'
+import { StorageNotices } from '../components/StorageNotices.js'
 import { themes } from '../components/theme.js'
 import { ThemeProvider } from '../components/ThemeProvider.js'
 import { useReducedMotion } from '../hooks/useReducedMotion.js'
 import { useSettingsStore } from '../hooks/useStores.js'
+import { AbsenceSheet } from './live/AbsenceSheet.js'
 import { ROUTES } from './routes.js'
 
 const Stack = createNativeStackNavigator()
@@ -35,21 +37,24 @@ export function AppNavigator({ children }) {
           <KeyboardAvoidingView behavior="padding" className="flex-1">
             <View className="flex-1">
               <PaperProvider theme={paperTheme}>
-                <Stack.Navigator screenOptions={{ headerShown: false }}>
-                  {ROUTES.map(({ name, component, isTab }) => (
-                    <Stack.Screen
-                      key={name}
-                      name={name}
-                      component={component}
-                      options={{
-                        animation: isTab || isMotionReduced ? 'none' : 'default',
-                        gestureEnabled: !isTab,
-                        // A swipe that starts inside the screen belongs to its plot or slider.
-                        fullScreenGestureEnabled: false,
-                      }}
-                    />
-                  ))}
-                </Stack.Navigator>
+                <StorageNotices>
+                  <Stack.Navigator screenOptions={{ headerShown: false }}>
+                    {ROUTES.map(({ name, component, isTab }) => (
+                      <Stack.Screen
+                        key={name}
+                        name={name}
+                        component={component}
+                        options={{
+                          animation: isTab || isMotionReduced ? 'none' : 'default',
+                          gestureEnabled: !isTab,
+                          // A swipe that starts inside the screen belongs to its plot or slider.
+                          fullScreenGestureEnabled: false,
+                        }}
+                      />
+                    ))}
+                  </Stack.Navigator>
+                </StorageNotices>
+                <AbsenceSheet />
                 {children}
               </PaperProvider>
             </View>

@@ -38,5 +38,5 @@ export async function loadStores({ settingsStore, libraryStore, journalStore, re
   await settingsStore.getState().load()
   await libraryStore.getState().load()
   await journalStore.getState().load()
-  await recordingStore?.getState().restore()
+  await recordingStore.getState().restore()
 }

@@ -24,8 +24,8 @@ function SessionTile({ summary: { presetKind, sparkline } }) {
   )
 }
 
-/** One session of Home's or the Journal's list. `onOpen` receives the summary. */
-export const SessionRow = memo(function SessionRow({ summary, onOpen }) {
+/** One session of Home's or the Journal's list. `trailing` replaces the status badge. */
+export const SessionRow = memo(function SessionRow({ summary, trailing, onOpen }) {
   const { t } = useTranslation()
   return (
     <Row
@@ -37,7 +37,12 @@ export const SessionRow = memo(function SessionRow({ summary, onOpen }) {
       })}
       leading={<SessionTile summary={summary} />}
       trailing={
-        <Badge label={t(`status.${summary.status}`)} tone={BADGE_TONE_BY_STATUS[summary.status]} />
+        trailing ?? (
+          <Badge
+            label={t(`status.${summary.status}`)}
+            tone={BADGE_TONE_BY_STATUS[summary.status]}
+          />
+        )
       }
       onPress={() => onOpen(summary)}
     />

@@ -1,1 +1,69 @@
-export default {}
+export default {
+  title: 'New session',
+  start: 'Start',
+  incomplete: {
+    name: 'Choose a preset or enter a name to start.',
+    pointing: 'Enter where the dish points to start.',
+    site: 'Set your site to start a drift scan.',
+    span: 'Enter a valid band to start.',
+  },
+  inProgress: {
+    title: 'A session is already in progress',
+    message: 'Stop {{targetName}} before you start another.',
+    action: 'Return to it',
+  },
+  target: {
+    title: 'Target',
+    name: 'Name',
+    namePlaceholder: 'What are you observing?',
+    suggestedName: { solar: 'Sun', planetary: 'Jupiter', hydrogen: 'Hydrogen Survey', custom: '' },
+    saved: 'Saved targets',
+    search: 'Search',
+    more: 'Search to find the other {{count}}.',
+    noMatch: 'No saved target has that name.',
+    noneTitle: 'Save targets you observe often.',
+    noneMessage: 'Enter a name and coordinates here, then choose Save as target.',
+    save: 'Save as target',
+  },
+  pointing: {
+    title: 'Pointing',
+    equatorial: 'RA / Dec',
+    horizontal: 'Az / El (drift)',
+  },
+  band: {
+    title: 'Band',
+    custom: 'Custom',
+    belowRange: 'Below analyzer range; displaying 100–120 MHz',
+    unit: 'MHz',
+  },
+  span: {
+    min: 'Min MHz',
+    max: 'Max MHz',
+    errors: {
+      empty: 'Enter both ends of the band.',
+      format: 'Enter a number in MHz, such as 1420.4.',
+      range: 'The analyzer covers 100 to 1500 MHz.',
+      order: 'Min must be lower than max.',
+      tooNarrow: 'The band must be at least 0.1 MHz wide.',
+    },
+  },
+  saveBand: {
+    open: 'Save as band',
+    title: 'New band',
+    name: 'Band name',
+    namePlaceholder: 'H I close-up',
+    nameRequired: 'Give the band a name.',
+    save: 'Save band',
+  },
+  receiver: {
+    title: 'Receiver',
+    off: 'Off: this session is a log only',
+    change: 'Change address',
+    outsideSpan: 'The receiver is sending outside this band, so nothing would be recorded.',
+    useRange: 'Use its range',
+  },
+  equipment: {
+    title: 'Equipment',
+    reuse: 'Same as last time',
+  },
+}

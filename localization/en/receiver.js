@@ -43,7 +43,7 @@ export default {
     hardware: 'Plug in the radio',
     hardwareHint: 'Dish, amplifier and RTL-SDR go to a Raspberry Pi or laptop on your Wi-Fi.',
     bridge: 'Start the bridge there',
-    bridgeHint: 'Run rtl_tcp, then npm run bridge -- --source rtl-tcp',
+    bridgeHint: 'Run rtl_tcp, and beside it:\nnode bridge/index.js --source rtl-tcp',
     address: 'Type its address above',
     addressHint: 'The bridge prints it as it starts. Feedhorn only listens, and sends nothing.',
   },

@@ -1,1 +1,77 @@
-export default {}
+export default {
+  title: 'Session',
+  subtitle: '{{date}} · {{from}}–{{to}}\u00a0UT',
+  share: 'Share',
+  edit: 'Edit metadata',
+  delete: 'Delete session',
+  confirmDelete: {
+    title: 'Delete this session?',
+    message:
+      '{{targetName}} will be removed with its spectra, events, notes and solar comparison. This cannot be undone.',
+  },
+  unreadable: {
+    title: 'This session cannot be opened',
+    message: 'Its file is damaged, or comes from a newer Feedhorn. A backup can restore it.',
+  },
+  metadata: {
+    active: 'Active',
+    peak: 'Peak',
+    anomalies: 'Anomalies',
+    peakCaption: 'MHz · {{level}} dB',
+    threshold: 'over {{threshold}} dB',
+    pauses_zero: 'no pauses',
+    pauses_one: '{{count}} pause',
+    pauses_other: '{{count}} pauses',
+    position: 'J2000',
+    startPosition: 'At start',
+    positionValue: 'RA {{rightAscension}} · Dec {{declination}}',
+    galactic: 'Galactic',
+    galacticValue: 'l {{longitude}} · b {{latitude}}',
+    drift: 'Drift scan',
+    driftValue: 'Az {{azimuth}} · El {{elevation}}',
+    band: 'Band',
+    span: '{{range}} MHz',
+    site: 'Site',
+  },
+  findings: {
+    title: 'Candidates and events',
+    none: 'No lines were flagged and no events were marked.',
+    showMore: 'Show {{count}} more',
+    candidateDetail: '{{detail}} · {{time}}\u00a0UT',
+  },
+  event: {
+    unnamed: { mark: 'Event', burst: 'Burst' },
+    time: '{{time}} UT',
+    frequency: '{{frequency}} MHz',
+    burst: '{{duration}} · {{range}}\u00a0MHz · {{strength}}\u00a0dB',
+    label: 'Label (optional)',
+    labelPlaceholder: 'What happened?',
+    delete: 'Delete event',
+  },
+  notes: {
+    title: 'Notes',
+    equipmentNotes: {
+      tab: 'Equipment',
+      label: 'Equipment notes',
+      placeholder: 'Dish, feed, amplifier, receiver, gain…',
+    },
+    observationNotes: {
+      tab: 'Observation',
+      label: 'Observation notes',
+      placeholder: 'What you saw. Notes save as you type.',
+    },
+    weatherNotes: {
+      tab: 'Weather',
+      label: 'Weather notes',
+      placeholder: 'Cloud, wind, temperature, rain on the dish…',
+    },
+  },
+  form: {
+    target: 'Target',
+    name: 'Name',
+    nameRequired: 'Give the session a name.',
+    pointing: 'Pointing',
+    site: 'Site',
+    useCurrentSite: 'Use my current site',
+  },
+}

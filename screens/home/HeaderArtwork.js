@@ -7,8 +7,8 @@ import { useTheme } from '../../components/ThemeProvider.js'
 const WIDTH = 390
 const HEIGHT = 190
 const PROFILE_COUNT = 20
-const PROFILE_SPACING = 6.6
-const FIRST_BASELINE_Y = 58
+const PROFILE_SPACING = 6.3
+const FIRST_BASELINE_Y = 66
 
 const computeGaussian = (x, center, width) => Math.exp(-(((x - center) / width) ** 2))
 

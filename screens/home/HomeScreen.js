@@ -6,6 +6,7 @@ import { Button } from '../../components/Button.js'
 import { Columns } from '../../components/Columns.js'
 import { FadeInView } from '../../components/FadeInView.js'
 import { Screen } from '../../components/Screen.js'
+import { SkyNowCard } from '../../components/sky/SkyNowCard.js'
 import { formatDate, formatTime, MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
 import { isInProgress } from '../../domain/journal/summary.js'
 import { useCurrentTime } from '../../hooks/useCurrentTime.js'
@@ -58,6 +59,7 @@ export function HomeScreen({ navigation }) {
                   onPress={() => navigation.navigate('NewSession')}
                 />
               )}
+              <SkyNowCard />
             </>
           }
           second={

@@ -103,7 +103,7 @@ export async function renderApp({
   await stores.settingsStore.getState().updateSettings({ receiverUrl, ...settings })
   await seed?.(stores)
   await stores.journalStore.getState().flush()
-  stores.recordingStore?.getState().dispose()
+  stores.recordingStore.getState().dispose()
 
   return launchApp(services)
 }

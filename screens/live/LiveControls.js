@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Button } from '../../components/Button.js'
+
+export function LiveControls({ isPaused, isVertical, onPause, onResume, onMarkEvent, onStop }) {
+  const { t } = useTranslation('live')
+  const sharedProps = { isStacked: isVertical, className: isVertical ? 'flex-1' : 'shrink grow' }
+  return (
+    <View className={isVertical ? 'w-24 gap-2' : 'flex-row gap-2'}>
+      <Button
+        {...sharedProps}
+        variant={isPaused ? 'primary' : 'secondary'}
+        icon={isPaused ? 'play' : 'pause'}
+        label={t(isPaused ? 'resume' : 'pause')}
+        onPress={isPaused ? onResume : onPause}
+      />
+      <Button
+        {...sharedProps}
+        variant={isPaused ? 'secondary' : 'primary'}
+        icon="flag"
+        label={t('markEvent')}
+        onPress={onMarkEvent}
+      />
+      <Button {...sharedProps} variant="danger" icon="stop" label={t('stop')} onPress={onStop} />
+    </View>
+  )
+}

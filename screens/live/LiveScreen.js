@@ -1,0 +1,100 @@
+import { useCallback, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { ConfirmSheet } from '../../components/ConfirmSheet.js'
+import { Screen } from '../../components/Screen.js'
+import { EventSheet } from '../../components/session/EventSheet.js'
+import { NotesEditor } from '../../components/session/NotesEditor.js'
+import { Sheet } from '../../components/Sheet.js'
+import { useIsLandscape } from '../../hooks/useIsLandscape.js'
+import { useJournalStore, useStores } from '../../hooks/useStores.js'
+import { LiveInstrument } from '../signal/LiveInstrument.js'
+import { LiveControls } from './LiveControls.js'
+import { LiveHeader } from './LiveHeader.js'
+import { LiveNotices } from './LiveNotices.js'
+import { LiveReadouts } from './LiveReadouts.js'
+import { ReceiverOverlay } from './ReceiverOverlay.js'
+
+function LiveSession({ sessionId, status }) {
+  const { t } = useTranslation('live')
+  const { recordingStore } = useStores()
+  const isLandscape = useIsLandscape()
+  const [cursorMHz, setCursorMHz] = useState(null)
+  const [markedEventId, setMarkedEventId] = useState(null)
+  const [openSheetName, setOpenSheetName] = useState(null)
+  const openNotes = useCallback(() => setOpenSheetName('notes'), [])
+  const closeSheet = () => setOpenSheetName(null)
+  const { pause, resume, markEvent, stop } = recordingStore.getState()
+
+  const controls = (
+    <LiveControls
+      isPaused={status === 'paused'}
+      isVertical={isLandscape}
+      onPause={pause}
+      onResume={resume}
+      onMarkEvent={() => setMarkedEventId(markEvent(cursorMHz).id)}
+      onStop={() => setOpenSheetName('stop')}
+    />
+  )
+  const readouts = <LiveReadouts sessionId={sessionId} isCompact={isLandscape} />
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<LiveHeader sessionId={sessionId}>{isLandscape && readouts}</LiveHeader>}
+      footer={!isLandscape && controls}
+    >
+      <View className={`flex-1 flex-row gap-3 px-4 ${isLandscape ? 'pb-1' : ''}`}>
+        <View className="flex-1 gap-2">
+          {!isLandscape && readouts}
+          <LiveNotices sessionId={sessionId} />
+          <LiveInstrument
+            sessionId={sessionId}
+            isLandscape={isLandscape}
+            cursorMHz={cursorMHz}
+            onCursorChange={setCursorMHz}
+            onOpenNotes={openNotes}
+            overlay={<ReceiverOverlay sessionId={sessionId} />}
+          />
+        </View>
+        {isLandscape && controls}
+      </View>
+      <EventSheet
+        sessionId={sessionId}
+        eventId={markedEventId}
+        title={t('eventMarked')}
+        hasAutoFocus
+        onClose={() => setMarkedEventId(null)}
+      />
+      <Sheet isVisible={openSheetName === 'notes'} title={t('notes')} onClose={closeSheet}>
+        <NotesEditor sessionId={sessionId} />
+      </Sheet>
+      <ConfirmSheet
+        isVisible={openSheetName === 'stop'}
+        title={t('confirmStop.title')}
+        message={t('confirmStop.message')}
+        cancelLabel={t('confirmStop.cancel')}
+        confirmLabel={t('confirmStop.confirm')}
+        isDestructive
+        onConfirm={stop}
+        onClose={closeSheet}
+      />
+    </Screen>
+  )
+}
+
+/** Shows the session in progress, and gives way to Session Detail when that is completed. */
+export function LiveScreen({ navigation }) {
+  const { recordingStore } = useStores()
+  const [sessionId] = useState(() => recordingStore.getState().sessionId)
+  const status = useJournalStore((state) => state.entries[sessionId]?.session.status)
+
+  useEffect(() => {
+    if (status === 'completed') navigation.replace('SessionDetail', { sessionId })
+    else if (status === undefined) navigation.goBack()
+  }, [navigation, sessionId, status])
+
+  if (status === undefined || status === 'completed') return <Screen />
+  return <LiveSession sessionId={sessionId} status={status} />
+}

@@ -1,0 +1,114 @@
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { AppText } from '../../components/AppText.js'
+import { Button } from '../../components/Button.js'
+import { Columns } from '../../components/Columns.js'
+import { DiscardChangesGuard } from '../../components/DiscardChangesGuard.js'
+import { Notice } from '../../components/Notice.js'
+import { Screen } from '../../components/Screen.js'
+import { ScreenHeader } from '../../components/ScreenHeader.js'
+import {
+  createDraft,
+  createSessionFields,
+  findIncompletePart,
+  selectTarget,
+} from '../../domain/journal/sessionDraft.js'
+import { isInProgress } from '../../domain/journal/summary.js'
+import { useBands } from '../../hooks/useBands.js'
+import { useSingleFlight } from '../../hooks/useSingleFlight.js'
+import { useJournalStore, useSettingsStore, useStores } from '../../hooks/useStores.js'
+import { BandSection } from './BandSection.js'
+import { EquipmentSection } from './EquipmentSection.js'
+import { PointingSection } from './PointingSection.js'
+import { ReceiverSection } from './ReceiverSection.js'
+import { TargetSection } from './TargetSection.js'
+
+function useInitialDraft(targetId) {
+  const { libraryStore, settingsStore } = useStores()
+  const bands = useBands()
+  return useState(() => {
+    const { defaultBandId } = settingsStore.getState().settings
+    const draft = createDraft(bands.find(({ id }) => id === defaultBandId) ?? bands[0])
+    const target = libraryStore.getState().targets.find(({ id }) => id === targetId)
+    return target ? selectTarget(draft, target, bands) : draft
+  })
+}
+
+function hasTypedInput({ isNameTyped, filledPosition, equatorialTexts, horizontalTexts }) {
+  const typedTexts = filledPosition ? horizontalTexts : [...equatorialTexts, ...horizontalTexts]
+  return isNameTyped || typedTexts.some((text) => text !== '')
+}
+
+export function NewSessionScreen({ navigation, route }) {
+  const { t } = useTranslation('newSession')
+  const { deviceStore, recordingStore } = useStores()
+  const { site, receiverUrl } = useSettingsStore((state) => state.settings)
+  const summaryInProgress = useJournalStore((state) => state.summaries.find(isInProgress))
+  const [draft, setDraft] = useInitialDraft(route.params?.targetId)
+  const [isReceiverOn, setIsReceiverOn] = useState(true)
+  const [equipmentNotes, setEquipmentNotes] = useState('')
+  const isSavedRef = useRef(false)
+  const incompletePart = findIncompletePart(draft, site)
+
+  const [startSession, isStarting] = useSingleFlight(async () => {
+    await recordingStore.getState().startSession({
+      ...createSessionFields(draft, site, deviceStore.getState().getCurrentTime()),
+      usesReceiver: isReceiverOn && receiverUrl !== '',
+      equipmentNotes,
+    })
+    isSavedRef.current = true
+    navigation.replace('Live')
+  })
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('title')} />}
+      footer={
+        <>
+          {incompletePart && (
+            <AppText variant="caption" color="secondary" className="text-center">
+              {t(`incomplete.${incompletePart}`)}
+            </AppText>
+          )}
+          <Button
+            label={t('start')}
+            isDisabled={incompletePart !== null || summaryInProgress !== undefined}
+            onPress={startSession}
+          />
+        </>
+      }
+    >
+      {summaryInProgress && !isStarting && (
+        <Notice
+          tone="amber"
+          title={t('inProgress.title')}
+          message={t('inProgress.message', { targetName: summaryInProgress.targetName })}
+          actionLabel={t('inProgress.action')}
+          onAction={() => navigation.replace('Live')}
+        />
+      )}
+      <Columns
+        first={
+          <>
+            <TargetSection draft={draft} onChange={setDraft} />
+            <PointingSection draft={draft} onChange={setDraft} />
+          </>
+        }
+        second={
+          <>
+            <BandSection draft={draft} onChange={setDraft} />
+            <ReceiverSection
+              draft={draft}
+              onChange={setDraft}
+              isOn={isReceiverOn}
+              onToggle={setIsReceiverOn}
+            />
+            <EquipmentSection notes={equipmentNotes} onChange={setEquipmentNotes} />
+          </>
+        }
+      />
+      <DiscardChangesGuard hasChanges={hasTypedInput(draft)} isSavedRef={isSavedRef} />
+    </Screen>
+  )
+}

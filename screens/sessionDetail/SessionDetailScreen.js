@@ -1,0 +1,110 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Columns } from '../../components/Columns.js'
+import { ConfirmSheet } from '../../components/ConfirmSheet.js'
+import { EmptyState } from '../../components/EmptyState.js'
+import { IconButton } from '../../components/IconButton.js'
+import { Screen } from '../../components/Screen.js'
+import { ScreenHeader } from '../../components/ScreenHeader.js'
+import { Section } from '../../components/Section.js'
+import { NotesEditor } from '../../components/session/NotesEditor.js'
+import { formatDate, formatTime } from '../../domain/journal/formatTime.js'
+import { useSessionEntry } from '../../hooks/useSessionEntry.js'
+import { useJournalStore } from '../../hooks/useStores.js'
+import { StoredSignalCard } from '../signal/StoredSignalCard.js'
+import { CompareFooter } from '../solar/CompareFooter.js'
+import { FindingsSection } from './FindingsSection.js'
+import { MetadataCard } from './MetadataCard.js'
+
+function SessionContent({ entry }) {
+  const { t } = useTranslation('sessionDetail')
+  return (
+    <Columns
+      first={
+        <>
+          <StoredSignalCard {...entry} />
+          <MetadataCard session={entry.session} />
+        </>
+      }
+      second={
+        <>
+          <FindingsSection {...entry} />
+          <Section title={t('notes.title')}>
+            <NotesEditor sessionId={entry.session.id} />
+          </Section>
+        </>
+      }
+    />
+  )
+}
+
+export function SessionDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('sessionDetail')
+  const { sessionId } = route.params
+  const summary = useJournalStore((state) => state.summaries.find(({ id }) => id === sessionId))
+  const deleteSession = useJournalStore((state) => state.deleteSession)
+  const { entry, isLoading } = useSessionEntry(sessionId)
+  const [openSheetName, setOpenSheetName] = useState(null)
+  const closeSheet = () => setOpenSheetName(null)
+
+  // A deleted session leaves an empty screen while the stack slides back.
+  if (!summary) return <Screen header={<ScreenHeader title={t('title')} />} />
+
+  function confirmDelete() {
+    navigation.goBack()
+    return deleteSession(sessionId)
+  }
+
+  const subtitle = t('subtitle', {
+    date: formatDate(summary.startUT),
+    from: formatTime(summary.startUT),
+    to: formatTime(summary.endUT ?? summary.startUT),
+  })
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={summary.targetName} subtitle={subtitle}>
+          <IconButton
+            icon="share-outline"
+            label={t('share')}
+            isDisabled={!entry}
+            onPress={() => setOpenSheetName('share')}
+          />
+          <IconButton
+            icon="create-outline"
+            label={t('edit')}
+            isDisabled={!entry}
+            onPress={() => navigation.navigate('EditSession', { sessionId })}
+          />
+          <IconButton
+            icon="trash-outline"
+            label={t('delete')}
+            onPress={() => setOpenSheetName('delete')}
+          />
+        </ScreenHeader>
+      }
+      footer={entry && <CompareFooter session={entry.session} />}
+    >
+      {entry && <SessionContent entry={entry} />}
+      {!entry && !isLoading && (
+        <EmptyState
+          icon="alert-circle-outline"
+          iconColor="amber"
+          title={t('unreadable.title')}
+          message={t('unreadable.message')}
+        />
+      )}
+      <ConfirmSheet
+        isVisible={openSheetName === 'delete'}
+        title={t('confirmDelete.title')}
+        message={t('confirmDelete.message', { targetName: summary.targetName })}
+        confirmLabel={t('common:delete')}
+        isDestructive
+        onConfirm={confirmDelete}
+        onClose={closeSheet}
+      />
+    </Screen>
+  )
+}
