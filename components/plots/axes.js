@@ -35,9 +35,13 @@ export function drawXAxis(painter, { area, ticks, unit, side = 'bottom' }) {
   const labels = ticks.map((tick) => {
     const width = measureText(painter, tick.label)
     const start = clampValue(tick.position - width / 2, area.x, area.x + area.width - width)
-    return { ...tick, start, end: start + width }
+    return { ...tick, start, end: start + width, isMoved: start !== tick.position - width / 2 }
   })
-  const visibleLabels = removeOverlappingLabels(labels, { gap: LABEL_GAP })
+  // A label that was moved in from an edge gives way to its neighbour.
+  const visibleLabels = removeOverlappingLabels(
+    [...labels.filter(({ isMoved }) => !isMoved), ...labels.filter(({ isMoved }) => isMoved)],
+    { gap: LABEL_GAP }
+  )
   for (const { label, start, color } of visibleLabels) {
     drawText(painter, { text: label, x: start, y, color })
   }

@@ -8,7 +8,7 @@ import { drawTrace } from './trace.js'
 /** Draws the grid and the dB axis, and returns the scale from dB to y. */
 export function drawLevelAxis(painter, { area, dbRange, xTicks, unit }) {
   const yScale = createYScale(dbRange, area)
-  const yTicks = createNumberTicks(yScale, Math.max(28, area.height / 4.5))
+  const yTicks = createNumberTicks(yScale, Math.max(18, area.height / 7))
   drawGrid(painter, { area, xTicks, yTicks })
   drawYAxis(painter, { area, ticks: yTicks, unit })
   return yScale

@@ -9,7 +9,10 @@ import {
 } from '../../domain/spectrum/display/rightAscensionTicks.js'
 import { getSpreadMHz, readSpectrumView } from '../../domain/spectrum/display/spectrumView.js'
 import { fitDbRange } from '../../domain/spectrum/display/dbRange.js'
-import { computeSpectrumTrace, measureTrace } from '../../domain/spectrum/display/traceColumns.js'
+import {
+  computeSpectrumTrace,
+  measureSpectrumTrace,
+} from '../../domain/spectrum/display/traceColumns.js'
 import {
   getSignalViewport,
   isZoomedToHydrogenLine,
@@ -64,7 +67,7 @@ function drawAverage(painter, { source, caption, ...options }) {
   const reference = source.getReference()
   const view = readSpectrumView(source, 'average', { reference, smoothingBinCount: null })
   const trace = computeSpectrumTrace(view.spectrum, viewport, area.width)
-  const { extent } = measureTrace(trace, viewport, masks, getSpreadMHz(view))
+  const { extent } = measureSpectrumTrace(trace, viewport, masks, getSpreadMHz(view))
   drawSpectrumPlot(painter, { ...options, trace, dbRange: fitDbRange(extent), cursorMHz: null })
 
   drawText(painter, { text: caption.plotTitle, x: area.x, y: 8 })
@@ -91,7 +94,8 @@ function drawWaterfall(painter, { source, session, ...options }) {
   const sourceWaterfall = source.getWaterfall('session')
   const reference = source.getReference()
   const view = createWaterfallView(sourceWaterfall, {
-    showsBursts: isBurstSession(session),
+    presetKind: session.presetKind,
+    lineSearchStatus: session.lineSearchStatus,
     masks,
     referenceDb: reference && reduceReferenceToColumns(reference, sourceWaterfall.columnEdgesMHz),
   })

@@ -8,8 +8,8 @@ import { drawColumnTrace, drawLevelAxis } from './levelPlot.js'
 import { drawBand, drawCursor, drawMarkerLine, drawPins } from './markers.js'
 import { createXScale } from './signalLayout.js'
 
-const FREQUENCY_TICK_SPACING = 84
-const VELOCITY_TICK_SPACING = 52
+const FREQUENCY_TICK_SPACING = 66
+const VELOCITY_TICK_SPACING = 40
 const MIN_MASK_WIDTH = 5
 // Any further out and the rest frequency would be a stray line on a solar spectrum.
 const MAX_REST_LINE_VIEWPORT_MHZ = 100
@@ -25,10 +25,9 @@ export function drawMasks(painter, { area, xScale, masks, color, opacity }) {
 
 function drawLineMarks(painter, { area, viewport: [minMHz, maxMHz], xScale, candidates }) {
   const { amber, secondary } = painter.colors
-  for (const { method, observedMHz, widthKHz } of candidates) {
-    if (method !== 'integrated') continue
-    const fromX = xScale(observedMHz - widthKHz / 2000)
-    const toX = xScale(observedMHz + widthKHz / 2000)
+  const line = candidates.find(({ method }) => method === 'integrated')
+  if (line?.minMHz) {
+    const [fromX, toX] = [line.minMHz, line.maxMHz].map(xScale)
     drawBand(painter, { area, fromX, toX, color: amber, opacity: 0.08 })
   }
   const isRestVisible = minMHz < HYDROGEN_REST_MHZ && HYDROGEN_REST_MHZ < maxMHz

@@ -19,7 +19,7 @@ import { createXScale, createYScale } from './signalLayout.js'
 import { drawMasks } from './spectrumPlot.js'
 
 const CORNER_RADIUS = 8
-const TIME_TICK_SPACING = 42
+const TIME_TICK_SPACING = 30
 const POINTER_SIZE = 5
 const TAG_MARGIN = 10
 const BURST_BAR_WIDTH = 3

@@ -94,14 +94,7 @@ export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...p
       />
       <BarStack isAboveAxis={!waterfallView}>
         {banner}
-        {isSmoothingOpen && (
-          <SmoothingBar
-            binCount={spectrumView.smoothingBinCount}
-            stepMHz={spectrumView.stepMHz}
-            onChange={smoothing.setBinCount}
-            onClose={smoothing.closeBar}
-          />
-        )}
+        {isSmoothingOpen && <SmoothingBar spectrumView={spectrumView} smoothing={smoothing} />}
         {!isSmoothingOpen && cursorMHz !== null && (
           <FrequencyCursorBar
             cursorMHz={cursorMHz}

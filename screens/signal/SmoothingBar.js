@@ -3,7 +3,6 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useTheme } from '../../components/ThemeProvider.js'
-import { SMOOTHING_BIN_COUNTS } from '../../domain/spectrum/display/smoothing.js'
 import { formatBandwidth } from './formatSignal.js'
 import { PlotBar } from './PlotBar.js'
 
@@ -15,7 +14,8 @@ export function getSmoothingLabel(t, { smoothingBinCount, stepMHz }) {
   return t('smoothing.button', { width: formatBandwidth(t, smoothingBinCount * stepMHz) })
 }
 
-export const SmoothingBar = memo(function SmoothingBar({ binCount, stepMHz, onChange, onClose }) {
+export const SmoothingBar = memo(function SmoothingBar({ spectrumView, smoothing }) {
+  const { smoothingBinCount: binCount, smoothingBinCounts, stepMHz } = spectrumView
   const { t } = useTranslation('plots')
   const { colors } = useTheme()
   const width = binCount === 1 ? t('smoothing.off') : formatBandwidth(t, binCount * stepMHz)
@@ -24,18 +24,18 @@ export const SmoothingBar = memo(function SmoothingBar({ binCount, stepMHz, onCh
       title={t('smoothing.title')}
       detail={width}
       closeLabel={t('smoothing.close')}
-      onClose={onClose}
+      onClose={smoothing.closeBar}
     >
       <Slider
         aria-label={t('smoothing.title')}
         aria-valuetext={width}
         style={SLIDER_STYLE}
         minimumValue={0}
-        maximumValue={SMOOTHING_BIN_COUNTS.length - 1}
+        maximumValue={smoothingBinCounts.length - 1}
         step={1}
         tapToSeek
-        value={SMOOTHING_BIN_COUNTS.indexOf(binCount)}
-        onValueChange={(index) => onChange(SMOOTHING_BIN_COUNTS[Math.round(index)])}
+        value={smoothingBinCounts.indexOf(binCount)}
+        onValueChange={(index) => smoothing.setBinCount(smoothingBinCounts[Math.round(index)])}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.primary}

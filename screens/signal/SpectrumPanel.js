@@ -9,7 +9,10 @@ import { drawWaterfallPlot } from '../../components/plots/waterfallPlot.js'
 import { findBin, snapToPeak } from '../../domain/spectrum/display/cursor.js'
 import { isDriftScan } from '../../domain/spectrum/display/rightAscensionTicks.js'
 import { getSpreadMHz } from '../../domain/spectrum/display/spectrumView.js'
-import { computeSpectrumTrace, measureTrace } from '../../domain/spectrum/display/traceColumns.js'
+import {
+  computeSpectrumTrace,
+  measureSpectrumTrace,
+} from '../../domain/spectrum/display/traceColumns.js'
 import { getViewportValue, isZoomedToHydrogenLine } from '../../domain/spectrum/display/viewport.js'
 import { PlotCaption } from './PlotCaption.js'
 import { PlotRegion } from './PlotRegion.js'
@@ -24,7 +27,10 @@ function useSpectrumTrace({ spectrumView, view, viewport, area, masks, timeMs })
   const { trace, extent, peakIndex } = useMemo(() => {
     if (!spectrumView) return { trace: null }
     const columns = computeSpectrumTrace(spectrumView.spectrum, viewport, Math.round(area.width))
-    return { trace: columns, ...measureTrace(columns, viewport, masks, getSpreadMHz(spectrumView)) }
+    return {
+      trace: columns,
+      ...measureSpectrumTrace(columns, viewport, masks, getSpreadMHz(spectrumView)),
+    }
   }, [spectrumView, viewport, area.width, masks])
 
   const { isReferenced, smoothingBinCount } = spectrumView ?? {}

@@ -122,14 +122,7 @@ export function StoredSpectrumPlot({ source, view, lineViewport, ...panelProps }
 
   function renderBar() {
     if (smoothing.isBarOpen && sessionView === 'average') {
-      return (
-        <SmoothingBar
-          binCount={spectrumView.smoothingBinCount}
-          stepMHz={spectrumView.stepMHz}
-          onChange={smoothing.setBinCount}
-          onClose={smoothing.closeBar}
-        />
-      )
+      return <SmoothingBar spectrumView={spectrumView} smoothing={smoothing} />
     }
     if (cursorMHz !== null) {
       return (

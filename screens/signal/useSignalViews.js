@@ -7,7 +7,6 @@ import { createDbRangeTracker } from '../../domain/spectrum/display/dbRange.js'
 import { readSpectrumView } from '../../domain/spectrum/display/spectrumView.js'
 import {
   createWaterfallView,
-  isBurstSession,
   reduceReferenceToColumns,
 } from '../../domain/spectrum/display/waterfallView.js'
 
@@ -24,15 +23,18 @@ export function useSpectrumView({ source, view, smoothingBinCount, revision = 0 
 
 /** `waterfall` is the same object until its rows change, and may be null. */
 export function useWaterfallView({ waterfall, reference, session, masks }) {
-  const showsBursts = isBurstSession(session)
+  const { presetKind, lineSearchStatus } = session
   const columnEdgesMHz = waterfall?.columnEdgesMHz
   const referenceDb = useMemo(
     () => reference && columnEdgesMHz && reduceReferenceToColumns(reference, columnEdgesMHz),
     [reference, columnEdgesMHz]
   )
   return useMemo(
-    () => (waterfall ? createWaterfallView(waterfall, { showsBursts, masks, referenceDb }) : null),
-    [waterfall, showsBursts, masks, referenceDb]
+    () =>
+      waterfall
+        ? createWaterfallView(waterfall, { presetKind, lineSearchStatus, masks, referenceDb })
+        : null,
+    [waterfall, presetKind, lineSearchStatus, masks, referenceDb]
   )
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 
 /** The smoothing control's state. `binCount` is null until the observer chooses one. */
 export function useSmoothing() {
@@ -6,5 +6,8 @@ export function useSmoothing() {
   const [isBarOpen, setIsBarOpen] = useState(false)
   const toggleBar = useCallback(() => setIsBarOpen((isOpen) => !isOpen), [])
   const closeBar = useCallback(() => setIsBarOpen(false), [])
-  return { binCount, setBinCount, isBarOpen, toggleBar, closeBar }
+  return useMemo(
+    () => ({ binCount, setBinCount, isBarOpen, toggleBar, closeBar }),
+    [binCount, isBarOpen, toggleBar, closeBar]
+  )
 }

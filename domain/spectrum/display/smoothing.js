@@ -1,42 +1,68 @@
-/** Window widths, in bins, that the smoothing control offers. 1 is no smoothing. */
-export const SMOOTHING_BIN_COUNTS = [1, 3, 5, 9, 17, 33, 65, 129]
+// Smoothing is a running median, then a light mean. A mean alone would turn each interference
+// spike into a block as wide as its window, which looks like a line.
+
+import { computeMedianInPlace } from '../statistics.js'
 
 // Well under the 40 kHz of the narrowest hydrogen line, which therefore keeps its height.
 const DEFAULT_SMOOTHING_MHZ = 0.025
+const MAX_WINDOW_FRACTION = 1 / 12
+// The median is evaluated this many times across one window, so its cost is the same for any width.
+const POINTS_PER_WINDOW = 3
 
-export function getDefaultSmoothingBinCount(stepMHz) {
-  const binCounts = SMOOTHING_BIN_COUNTS.filter((count) => count * stepMHz <= DEFAULT_SMOOTHING_MHZ)
-  return Math.max(1, ...binCounts)
-}
-
-/** Running mean over an odd `binCount`. A gap stays a gap and is left out of its neighbours. */
-export function smoothLevels(levels, binCount) {
-  const radius = binCount >> 1
-  const length = levels.length
-  const smoothed = new Float32Array(length)
-  let sum = 0
-  let count = 0
-  for (let index = -radius; index < length; index++) {
-    const entering = index + radius < length ? levels[index + radius] : NaN
-    if (entering === entering) {
-      sum += entering
-      count++
-    }
-    if (index < 0) continue
-    smoothed[index] = levels[index] === levels[index] ? sum / count : NaN
-    const leaving = index >= radius ? levels[index - radius] : NaN
-    if (leaving === leaving) {
-      sum -= leaving
-      count--
-    }
+/** The windows that the control offers for `totalBinCount` bins: 1 (off), 3, 5, 9, 17 and so on. */
+export function listSmoothingBinCounts(totalBinCount) {
+  const binCounts = [1, 3]
+  for (let count = 5; count <= totalBinCount * MAX_WINDOW_FRACTION; count = 2 * count - 1) {
+    binCounts.push(count)
   }
-  return smoothed
+  return binCounts
 }
 
+/** The widest of `binCounts` within `requestedBinCount`, or within the default when that is null. */
+export function chooseSmoothingBinCount(binCounts, requestedBinCount, stepMHz) {
+  const maxBinCount = requestedBinCount ?? DEFAULT_SMOOTHING_MHZ / stepMHz
+  return Math.max(1, ...binCounts.filter((count) => count <= maxBinCount))
+}
+
+function computeWindowMedians(levelsDb, { binCount, stride }) {
+  const radius = binCount >> 1
+  const windowDb = new Float32Array(binCount)
+  const mediansDb = new Float32Array(Math.floor(levelsDb.length / stride))
+  for (let pointIndex = 0; pointIndex < mediansDb.length; pointIndex++) {
+    const centerIndex = pointIndex * stride + (stride >> 1)
+    const endIndex = Math.min(levelsDb.length, centerIndex + radius + 1)
+    let count = 0
+    for (let index = Math.max(0, centerIndex - radius); index < endIndex; index++) {
+      const levelDb = levelsDb[index]
+      if (levelDb === levelDb) windowDb[count++] = levelDb
+    }
+    const isGap = Number.isNaN(levelsDb[centerIndex])
+    mediansDb[pointIndex] = isGap ? NaN : computeMedianInPlace(windowDb, count)
+  }
+  return mediansDb
+}
+
+/** Weights of 1, 2, 1. A point beside a gap or an end keeps its level. */
+function averageNeighbors(levelsDb) {
+  const averagedDb = levelsDb.slice()
+  for (let index = 1; index < levelsDb.length - 1; index++) {
+    const meanDb = (levelsDb[index - 1] + 2 * levelsDb[index] + levelsDb[index + 1]) / 4
+    if (meanDb === meanDb) averagedDb[index] = meanDb
+  }
+  return averagedDb
+}
+
+function smoothSegment({ startMHz, stepMHz, powerDb }, binCount) {
+  // An odd stride puts each point on the centre of a bin.
+  const stride = powerDb.length < binCount ? 1 : Math.floor(binCount / POINTS_PER_WINDOW) | 1
+  return {
+    startMHz: startMHz + (stride >> 1) * stepMHz,
+    stepMHz: stride * stepMHz,
+    powerDb: averageNeighbors(computeWindowMedians(powerDb, { binCount, stride })),
+  }
+}
+
+/** Smooths over an odd `binCount`. The result may have wider bins. A gap stays a gap. */
 export function smoothSpectrum(spectrum, binCount) {
-  if (binCount === 1) return spectrum
-  return spectrum.map((segment) => ({
-    ...segment,
-    powerDb: smoothLevels(segment.powerDb, binCount),
-  }))
+  return binCount === 1 ? spectrum : spectrum.map((segment) => smoothSegment(segment, binCount))
 }

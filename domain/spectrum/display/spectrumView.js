@@ -1,19 +1,23 @@
+import { sum } from 'd3-array'
+
 import { subtractReference } from './referenceSubtraction.js'
-import { getDefaultSmoothingBinCount, smoothSpectrum } from './smoothing.js'
+import { chooseSmoothingBinCount, listSmoothingBinCounts, smoothSpectrum } from './smoothing.js'
 
 /**
- * A spectrum as it is plotted: `{ spectrum, stepMHz, smoothingBinCount, isReferenced }`, or null
- * for an empty one. A null `smoothingBinCount` selects the default for the spectrum's bin width.
+ * A spectrum as it is plotted, with the choices that were applied, or null for an empty one. A null
+ * `smoothingBinCount` selects the default for the spectrum's bin width, which is `stepMHz`.
  */
 export function createSpectrumView(spectrum, { reference = null, smoothingBinCount = 1 } = {}) {
   if (!spectrum || spectrum.length === 0) return null
   const stepMHz = Math.min(...spectrum.map((segment) => segment.stepMHz))
-  const binCount = smoothingBinCount ?? getDefaultSmoothingBinCount(stepMHz)
+  const smoothingBinCounts = listSmoothingBinCounts(sum(spectrum, ({ powerDb }) => powerDb.length))
+  const binCount = chooseSmoothingBinCount(smoothingBinCounts, smoothingBinCount, stepMHz)
   const difference = reference && subtractReference(spectrum, reference)
   return {
     spectrum: smoothSpectrum(difference ?? spectrum, binCount),
     stepMHz,
     smoothingBinCount: binCount,
+    smoothingBinCounts,
     isReferenced: Boolean(difference),
   }
 }

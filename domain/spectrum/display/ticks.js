@@ -1,6 +1,6 @@
 // A tick is `{ position, label }`, with the position in pixels. A scale is a d3 linear scale.
 
-import { range, ticks, tickStep } from 'd3-array'
+import { range } from 'd3-array'
 
 import { formatNumber } from '../../journal/formatNumber.js'
 import { formatTime, formatTimeWithSeconds, MS_PER_MINUTE } from '../../journal/formatTime.js'
@@ -22,13 +22,21 @@ function getTickCount(scale, spacing) {
   return Math.max(2, Math.abs(last - first) / spacing)
 }
 
-/** Round values about `spacing` pixels apart, with as many decimals as their step needs. */
+function listMultiples(step, min, max) {
+  return range(Math.ceil(min / step - 1e-9), Math.floor(max / step + 1e-9) + 1).map(
+    (index) => index * step
+  )
+}
+
+/** Round values at least `spacing` pixels apart, with as many decimals as their step needs. */
 export function createNumberTicks(scale, spacing, formatValue = formatNumber) {
   const [min, max] = getSortedDomain(scale)
-  const tickCount = getTickCount(scale, spacing)
-  const step = tickStep(min, max, tickCount)
+  const minStep = (max - min) / getTickCount(scale, spacing)
+  // d3's tickStep rounds to the nearest step, which can leave too little room for the labels.
+  const decade = 10 ** Math.floor(Math.log10(minStep))
+  const step = decade * [1, 2, 5, 10].find((factor) => factor * decade >= minStep * (1 - 1e-9))
   const decimalCount = Math.max(0, Math.ceil(-Math.log10(step) - 1e-9))
-  return ticks(min, max, tickCount).map((value) => ({
+  return listMultiples(step, min, max).map((value) => ({
     position: scale(value),
     label: formatValue(value, decimalCount),
   }))
@@ -44,9 +52,9 @@ export function createTimeTicks(scale, spacing, formatValue = formatClockTick) {
   const stepMs =
     TIME_STEPS_MS.find((candidateMs) => candidateMs >= minStepMs) ??
     TIME_STEPS_MS[TIME_STEPS_MS.length - 1]
-  return range(Math.ceil(minMs / stepMs), Math.floor(maxMs / stepMs) + 1).map((index) => ({
-    position: scale(index * stepMs),
-    label: formatValue(index * stepMs, stepMs),
+  return listMultiples(stepMs, minMs, maxMs).map((valueMs) => ({
+    position: scale(valueMs),
+    label: formatValue(valueMs, stepMs),
   }))
 }
 

@@ -1,6 +1,9 @@
 // A trace is `{ minDb, maxDb }`: the extreme levels in equal columns across a viewport.
 
 import { computePixelColumns } from '../pixelColumns.js'
+import { computeQuantile } from '../statistics.js'
+
+const SKIRT_QUANTILE = 0.2
 
 /** A power series is reduced like a spectrum, with milliseconds in place of MHz. */
 export function computePowerTrace({ startMs, stepMs, powerDb }, viewport, columnCount) {
@@ -75,4 +78,16 @@ export function measureTrace(trace, viewport, masks = [], marginMHz = 0) {
   }
   if (peakIndex >= 0) return { extent: [minDb, maxDb], peakIndex }
   return masks.length > 0 ? measureTrace(trace, viewport) : null
+}
+
+/**
+ * As measureTrace, for a spectrum. The skirts of the passband fall by more than any line rises, so
+ * the lowest columns may take at most half of the extent.
+ */
+export function measureSpectrumTrace(trace, viewport, masks, marginMHz) {
+  const measurement = measureTrace(trace, viewport, masks, marginMHz)
+  if (!measurement) return null
+  const [minDb, maxDb] = measurement.extent
+  const floorDb = Math.min(maxDb, computeQuantile(trace.minDb, SKIRT_QUANTILE))
+  return { ...measurement, extent: [Math.max(minDb, 2 * floorDb - maxDb), maxDb] }
 }

@@ -106,14 +106,16 @@ export function createBurstScale(waterfall, { masks }) {
  * Subtracts the reference, where `referenceDb` gives one level for each column, then the spectral
  * baseline of what remains, then each row's gain drift.
  */
-export function createLineScale(waterfall, { masks, referenceDb }) {
+export function createLineScale(waterfall, { masks, referenceDb, isLineRuledOut }) {
   const rows = sampleRows(waterfall)
   const centersMHz = getColumnCenters(waterfall)
   const getReferenceDb = (index) => (referenceDb ? referenceDb[index] : 0)
   const residualDb = computeColumnMeans(rows, waterfall.columnCount).map(
     (levelDb, index) => levelDb - getReferenceDb(index)
   )
-  const backgroundDb = computeSpectralBaseline(centersMHz, residualDb).map(
+  // Without a reference, passband ripple can look like a line. Only the line search can tell.
+  const mayHoldLine = Boolean(referenceDb) || !isLineRuledOut
+  const backgroundDb = computeSpectralBaseline(centersMHz, residualDb, mayHoldLine).map(
     (levelDb, index) => levelDb + getReferenceDb(index)
   )
 

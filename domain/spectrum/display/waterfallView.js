@@ -24,11 +24,19 @@ export function reduceReferenceToColumns(reference, columnEdgesMHz) {
 }
 
 /** `{ waterfall, scale, colorIndexes }`: all that is needed to draw any viewport of a waterfall. */
-export function createWaterfallView(sourceWaterfall, { showsBursts, masks, referenceDb }) {
+export function createWaterfallView(
+  sourceWaterfall,
+  { presetKind, lineSearchStatus, masks, referenceDb }
+) {
+  const showsBursts = isBurstSession({ presetKind })
   const waterfall = groupRows(sourceWaterfall, showsBursts ? BURST_ROW_COUNT : LINE_ROW_COUNT)
   const scale = showsBursts
     ? createBurstScale(waterfall, { masks })
-    : createLineScale(waterfall, { masks, referenceDb })
+    : createLineScale(waterfall, {
+        masks,
+        referenceDb,
+        isLineRuledOut: lineSearchStatus === 'none',
+      })
   return { waterfall, scale, colorIndexes: computeColorIndexes(waterfall, scale) }
 }
 
