@@ -6,6 +6,7 @@ import { createLibraryStore } from './libraryStore.js'
 import { createReceiverCheckStore } from './receiverCheckStore.js'
 import { createRecordingStore } from './recordingStore.js'
 import { createSettingsStore } from './settingsStore.js'
+import { createShareStore } from './shareStore.js'
 import { createSiteStore } from './siteStore.js'
 import { createSolarStore } from './solarStore.js'
 import { createStorageStatusStore } from './storageStatusStore.js'
@@ -20,6 +21,7 @@ const STORE_FACTORIES = {
   backupStore: createBackupStore,
   recordingStore: createRecordingStore,
   receiverCheckStore: createReceiverCheckStore,
+  shareStore: createShareStore,
   siteStore: createSiteStore,
   solarStore: createSolarStore,
 }
