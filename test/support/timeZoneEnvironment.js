@@ -1,0 +1,5 @@
+const { TestEnvironment } = require('jest-environment-node')
+
+const addTimeZoneControl = require('./addTimeZoneControl.js')
+
+module.exports = addTimeZoneControl(TestEnvironment)

@@ -1,0 +1,4 @@
+const addTimeZoneControl = require('./addTimeZoneControl.js')
+const SkiaEnvironment = require('./skiaEnvironment.js')
+
+module.exports = addTimeZoneControl(SkiaEnvironment)
