@@ -7,10 +7,10 @@ import { Card } from '../../components/Card.js'
 import { IconButton } from '../../components/IconButton.js'
 import { getComparisonWindow } from '../../domain/solar/intervals.js'
 import { isFluxRetained } from '../../domain/solar/retention.js'
+import { useStoredSource } from '../../hooks/useStoredSource.js'
 import { formatCursorReadout } from './formatTimelineText.js'
 import { LANES_ONLY_HEIGHT } from './timelineLayout.js'
 import { TimelinePlot } from './TimelinePlot.js'
-import { usePowerSeries } from './usePowerSeries.js'
 
 const PLOT_HEIGHT = 262
 
@@ -32,7 +32,7 @@ function MissingFluxMessage({ session, fetchedAt }) {
 /** The plot, headed by its title or by the cursor's values. `isFilling` takes the parent's height. */
 export function TimelineCard({ journalEntry, comparison, matchedEvent, isFilling }) {
   const { t } = useTranslation('solar')
-  const powerSeries = usePowerSeries(journalEntry.session.id)
+  const powerSeries = useStoredSource(journalEntry.session.id).source?.getPowerSeries()
   const [cursorMs, setCursorMs] = useState(null)
   const timeline = useMemo(
     () => ({ journalEntry, comparison, powerSeries, matchedEvent, cursorMs }),

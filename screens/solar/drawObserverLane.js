@@ -3,7 +3,7 @@ import { scaleLinear } from 'd3-scale'
 import { drawBand, drawDot, drawPins } from '../../components/plots/markers.js'
 import { drawTrace } from '../../components/plots/trace.js'
 import { getObserverEventInterval } from '../../domain/solar/intervals.js'
-import { computeSeriesTrace, measureTrace } from '../../domain/spectrum/display/traceColumns.js'
+import { computePowerTrace, measureTrace } from '../../domain/spectrum/display/traceColumns.js'
 
 const CURVE_PADDING = 6
 
@@ -11,11 +11,9 @@ const CURVE_PADDING = 6
 const MIN_POWER_SPAN_DB = 2
 
 function drawPowerCurve(painter, { area, timeScale, powerSeries }) {
-  const { startMs, stepMs, powerDb } = powerSeries
   const viewport = timeScale.domain()
   const columnCount = Math.round(area.width)
-  const series = { start: startMs + stepMs / 2, step: stepMs, values: powerDb }
-  const trace = computeSeriesTrace(series, viewport, columnCount)
+  const trace = computePowerTrace(powerSeries, viewport, columnCount)
   const measurement = measureTrace(trace, viewport)
   if (!measurement) return
   const [minDb, maxDb] = measurement.extent
