@@ -12,6 +12,7 @@ import { NotesEditor } from '../../components/session/NotesEditor.js'
 import { formatDate, formatTime } from '../../domain/journal/formatTime.js'
 import { useSessionEntry } from '../../hooks/useSessionEntry.js'
 import { useJournalStore } from '../../hooks/useStores.js'
+import { ShareSheet } from '../share/ShareSheet.js'
 import { StoredSignalCard } from '../signal/StoredSignalCard.js'
 import { CompareFooter } from '../solar/CompareFooter.js'
 import { FindingsSection } from './FindingsSection.js'
@@ -94,6 +95,13 @@ export function SessionDetailScreen({ navigation, route }) {
           iconColor="amber"
           title={t('unreadable.title')}
           message={t('unreadable.message')}
+        />
+      )}
+      {entry && (
+        <ShareSheet
+          sessionId={sessionId}
+          isVisible={openSheetName === 'share'}
+          onClose={closeSheet}
         />
       )}
       <ConfirmSheet
