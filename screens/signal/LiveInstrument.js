@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl.js'
 import { sortCandidates } from '../../domain/spectrum/display/candidateOrder.js'
 import { getLineViewport } from '../../domain/spectrum/display/viewport.js'
 import { isBurstSession } from '../../domain/spectrum/display/waterfallView.js'
+import { useHasSignal } from '../../hooks/useHasSignal.js'
 import { useJournalStore, useRecordingStore } from '../../hooks/useStores.js'
 import { CandidateStrip } from './CandidateStrip.js'
 import { LivePowerPlot, LiveSpectrumPlot } from './LivePlots.js'
@@ -22,10 +23,6 @@ const REPORTED_SEARCH_STATUSES = ['binsTooWide', 'bandTooNarrow']
 // Below this height the candidates and the tools share one row, to leave room for the plot.
 const MIN_REGULAR_HEIGHT = 470
 const FILL_STYLE = { flex: 1 }
-
-function selectHasSignal({ source }) {
-  return Boolean(source?.getCoveredRange() || source?.getSpectrum('live')?.length)
-}
 
 function LineSearchNote({ session }) {
   const { t } = useTranslation('plots')
@@ -45,7 +42,7 @@ function Instrument({ entry, isLandscape, cursorMHz, onCursorChange, onOpenNotes
   const { session, events } = entry
   const { t } = useTranslation('plots')
   const candidates = useMemo(() => sortCandidates(entry.candidates), [entry.candidates])
-  const hasSignal = useRecordingStore(selectHasSignal)
+  const hasSignal = useHasSignal()
   const [view, setView] = useState('live')
   const [size, onLayout] = useLayoutSize()
   const viewportControl = useFrequencyViewport(session)

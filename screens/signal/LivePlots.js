@@ -17,6 +17,9 @@ import { useSpectrumView, useWaterfallView } from './useSignalViews.js'
 
 // An average changes too slowly to be worth referencing and smoothing at the redraw rate.
 const AVERAGE_INTERVAL_MS = 500
+const CLOCK_INTERVAL_MS = 10_000
+// The top row counts as "now" for as long as a wide sweep can take.
+const MAX_SWEEP_MS = 30_000
 const LINE_WATERFALL_FRACTION = 0.42
 const BURST_WATERFALL_FRACTION = 0.66
 
@@ -41,7 +44,7 @@ export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...p
   const source = useRecordingStore((state) => state.source)
   const revision = useRecordingStore((state) => state.revision)
   const timeMs = useRecordingStore((state) => state.lastFrameMs ?? 0)
-  const isReceiving = useRecordingStore((state) => state.receiverStatus === 'receiving')
+  const currentTimeMs = useCurrentTime(CLOCK_INTERVAL_MS)
   const masks = useLibraryStore((state) => state.masks)
 
   const isAverage = view === 'average'
@@ -58,7 +61,7 @@ export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...p
     masks,
   })
 
-  const currentCorrection = useLsrCorrectionAt(session, useCurrentTime(MS_PER_MINUTE))
+  const currentCorrection = useLsrCorrectionAt(session, currentTimeMs)
   const sessionCorrection = useSessionLsrCorrection(session)
   const lsrCorrectionKmPerS = view === 'live' ? currentCorrection : sessionCorrection
 
@@ -83,7 +86,7 @@ export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...p
           heightFraction: isBurstSession(session)
             ? BURST_WATERFALL_FRACTION
             : LINE_WATERFALL_FRACTION,
-          isCurrent: isReceiving && session.status === 'recording',
+          isCurrent: session.status === 'recording' && currentTimeMs - timeMs < MAX_SWEEP_MS,
           minDurationMs: MS_PER_MINUTE,
         }}
         lsrCorrectionKmPerS={lsrCorrectionKmPerS}

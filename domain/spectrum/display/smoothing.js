@@ -6,7 +6,8 @@ import { computeMedianInPlace } from '../statistics.js'
 // Well under the 40 kHz of the narrowest hydrogen line, which therefore keeps its height.
 const DEFAULT_SMOOTHING_MHZ = 0.025
 const MAX_WINDOW_FRACTION = 1 / 12
-// The median is evaluated this many times across one window, so its cost is the same for any width.
+// A wider window first averages its bins into this many blocks, which bounds the median's cost.
+const MAX_MEDIAN_LENGTH = 9
 const POINTS_PER_WINDOW = 3
 
 /** The windows that the control offers for `totalBinCount` bins: 1 (off), 3, 5, 9, 17 and so on. */
@@ -22,6 +23,23 @@ export function listSmoothingBinCounts(totalBinCount) {
 export function chooseSmoothingBinCount(binCounts, requestedBinCount, stepMHz) {
   const maxBinCount = requestedBinCount ?? DEFAULT_SMOOTHING_MHZ / stepMHz
   return Math.max(1, ...binCounts.filter((count) => count <= maxBinCount))
+}
+
+function averageBlocks(segment, blockLength) {
+  if (blockLength === 1) return segment
+  const { startMHz, stepMHz, powerDb } = segment
+  const meansDb = new Float32Array(Math.floor(powerDb.length / blockLength))
+  let index = 0
+  for (let blockIndex = 0; blockIndex < meansDb.length; blockIndex++) {
+    let sumDb = 0
+    for (const endIndex = index + blockLength; index < endIndex; index++) sumDb += powerDb[index]
+    meansDb[blockIndex] = sumDb / blockLength
+  }
+  return {
+    startMHz: startMHz + ((blockLength - 1) / 2) * stepMHz,
+    stepMHz: blockLength * stepMHz,
+    powerDb: meansDb,
+  }
 }
 
 function computeWindowMedians(levelsDb, { binCount, stride }) {
@@ -52,9 +70,13 @@ function averageNeighbors(levelsDb) {
   return averagedDb
 }
 
-function smoothSegment({ startMHz, stepMHz, powerDb }, binCount) {
+function smoothSegment(segment, requestedBinCount) {
+  // One hop of a sweep can be shorter than the window.
+  const windowLength = Math.min(requestedBinCount, segment.powerDb.length | 1)
+  const binCount = Math.min(windowLength, MAX_MEDIAN_LENGTH)
+  const { startMHz, stepMHz, powerDb } = averageBlocks(segment, Math.round(windowLength / binCount))
   // An odd stride puts each point on the centre of a bin.
-  const stride = powerDb.length < binCount ? 1 : Math.floor(binCount / POINTS_PER_WINDOW) | 1
+  const stride = Math.floor(binCount / POINTS_PER_WINDOW) | 1
   return {
     startMHz: startMHz + (stride >> 1) * stepMHz,
     stepMHz: stride * stepMHz,
