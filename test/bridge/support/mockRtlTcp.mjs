@@ -1,6 +1,7 @@
 import { once } from 'node:events'
 import { createServer } from 'node:net'
 import { Readable } from 'node:stream'
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 
 import FFT from 'fft.js'
 
@@ -77,36 +78,44 @@ export async function startTcpServer(context, onConnection, port = 0) {
   return { port: boundPort, args, stop }
 }
 
-/** An rtl_tcp that collects the bridge's settings and streams when the test tells it to. */
-export async function startMockRtlTcp(context, port) {
+function decodeSettings(commandBytes) {
+  const settings = {}
+  for (let offset = 0; offset < commandBytes.length; offset += COMMAND_LENGTH) {
+    settings[commandBytes[offset]] = commandBytes.readInt32BE(offset + 1)
+  }
+  return settings
+}
+
+async function* streamSky({ 0x01: centerHz, 0x02: sampleRateHz }, { line }) {
+  for (const block of generateSkySamples({ centerHz, sampleRateHz, seconds: Infinity, line })) {
+    yield block
+    // A reader that keeps up applies no backpressure, and other connections would get no turn.
+    await yieldToEventLoop()
+  }
+}
+
+/** An rtl_tcp that collects a client's settings and then, if `sky` is given, streams that sky. */
+export async function startMockRtlTcp(context, { port, sky } = {}) {
   let connection = null
-  let commandBytes = Buffer.alloc(0)
-  const server = await startTcpServer(
-    context,
-    (socket) => {
-      connection = socket.setNoDelay()
-      socket.on('data', (chunk) => (commandBytes = Buffer.concat([commandBytes, chunk])))
-      socket.write(HEADER.subarray(0, 2))
-      setTimeout(() => socket.write(HEADER.subarray(2)), 20)
-    },
-    port
-  )
+  let settings = null
 
-  /** Returns the parameter of each command by opcode. */
-  async function waitForSettings() {
-    await waitUntil(() => commandBytes.length >= SETTING_COUNT * COMMAND_LENGTH)
-    const settings = {}
-    for (let offset = 0; offset < commandBytes.length; offset += COMMAND_LENGTH) {
-      settings[commandBytes[offset]] = commandBytes.readInt32BE(offset + 1)
-    }
-    return settings
+  function serveClient(socket) {
+    let commandBytes = Buffer.alloc(0)
+    connection = socket.setNoDelay()
+    socket.write(HEADER.subarray(0, 2))
+    setTimeout(() => socket.write(HEADER.subarray(2)), 20)
+    socket.on('data', (chunk) => {
+      commandBytes = Buffer.concat([commandBytes, chunk])
+      if (commandBytes.length !== SETTING_COUNT * COMMAND_LENGTH) return
+      settings = decodeSettings(commandBytes)
+      if (sky) Readable.from(streamSky(settings, sky)).pipe(socket)
+    })
   }
 
-  async function streamSky(options) {
-    const { 0x01: centerHz, 0x02: sampleRateHz } = await waitForSettings()
-    const samples = generateSkySamples({ centerHz, sampleRateHz, ...options })
-    Readable.from(samples).pipe(connection, { end: false })
+  return {
+    ...(await startTcpServer(context, serveClient, port)),
+    /** Resolves to the parameter of each command, by opcode. */
+    waitForSettings: () => waitUntil(() => settings),
+    sendBytes: (bytes) => connection.write(bytes),
   }
-
-  return { ...server, waitForSettings, streamSky, sendBytes: (bytes) => connection.write(bytes) }
 }
