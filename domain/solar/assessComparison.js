@@ -3,7 +3,6 @@
 
 import { MS_PER_MINUTE } from '../journal/formatTime.js'
 import { isSunAboveHorizon } from '../sky/sessionSky.js'
-import { parseFlareClass } from './flareClass.js'
 import { findPeakSample, selectSamples } from './fluxSeries.js'
 import {
   doIntervalsOverlap,
@@ -12,7 +11,7 @@ import {
   getSessionInterval,
   padInterval,
 } from './intervals.js'
-import { selectOverlappingEvents } from './officialEvents.js'
+import { compareSignificance, listOfficialEvents } from './officialEvents.js'
 
 const MATCH_TOLERANCE_MS = 2 * MS_PER_MINUTE
 const HORIZON_STEP_MS = 10 * MS_PER_MINUTE
@@ -49,17 +48,6 @@ function assessOfficialEvent(officialEvent, session, observerEvents) {
     isSunUpDuring(session.site, getObserverEventInterval(event))
   )
   return createResult(matchedEvents.length > 0 ? 'match' : 'belowHorizon', matchedEvents)
-}
-
-// Ascending order: flares by class, then the shortest radio event, which says the most about a time.
-function compareSignificance(first, second) {
-  const getFlareRank = (event) =>
-    event.kind === 'flare' ? (parseFlareClass(event.class) ?? 0) : -1
-  const getDurationMs = (event) => {
-    const { fromMs, toMs } = getOfficialEventInterval(event)
-    return toMs - fromMs
-  }
-  return getFlareRank(second) - getFlareRank(first) || getDurationMs(first) - getDurationMs(second)
 }
 
 /** The match to name: a detected burst before a mark, then the most significant official event. */
@@ -108,10 +96,9 @@ function createBackgroundVerdict({ xray, missingParts }, interval) {
 export function assessComparison({ session, events, comparison }) {
   const sessionInterval = getSessionInterval(session)
   const interval = padInterval(sessionInterval, MATCH_TOLERANCE_MS)
-  const flares = comparison.flares.map((flare) => ({ kind: 'flare', ...flare }))
-  const results = selectOverlappingEvents([...flares, ...comparison.radioEvents], interval)
-    .sort(compareSignificance)
-    .map((officialEvent) => assessOfficialEvent(officialEvent, session, events))
+  const results = listOfficialEvents(comparison, interval).map((officialEvent) =>
+    assessOfficialEvent(officialEvent, session, events)
+  )
 
   function createUnmatchedVerdict() {
     if (!isSunUpDuring(session.site, sessionInterval)) return { kind: 'belowHorizon' }

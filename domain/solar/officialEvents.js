@@ -1,17 +1,35 @@
-// Each satellite, station and fetch reports an event separately. These functions list it once.
+// Lists of NOAA's events. Each satellite, station and fetch reports an event separately.
 
 import { MS_PER_MINUTE } from '../journal/formatTime.js'
+import { parseFlareClass } from './flareClass.js'
 import { doIntervalsOverlap, getOfficialEventInterval, isTimeInInterval } from './intervals.js'
 
 // Two satellites can differ by a minute on when a flare began.
 const FLARE_BEGIN_TOLERANCE_MS = 2 * MS_PER_MINUTE
 
-export function compareBeginTimes(first, second) {
+function compareBeginTimes(first, second) {
   return Date.parse(first.beginUT) - Date.parse(second.beginUT)
 }
 
 export function selectOverlappingEvents(events, interval) {
   return events.filter((event) => doIntervalsOverlap(getOfficialEventInterval(event), interval))
+}
+
+/** Sorts flares first, by class, and then the shortest radio event, which says most about a time. */
+export function compareSignificance(first, second) {
+  const getFlareRank = (event) =>
+    event.kind === 'flare' ? (parseFlareClass(event.class) ?? 0) : -1
+  const getDurationMs = (event) => {
+    const { fromMs, toMs } = getOfficialEventInterval(event)
+    return toMs - fromMs
+  }
+  return getFlareRank(second) - getFlareRank(first) || getDurationMs(first) - getDurationMs(second)
+}
+
+/** The flares, with a `kind` of 'flare', and radio events in `interval`, most significant first. */
+export function listOfficialEvents({ flares, radioEvents }, interval) {
+  const events = [...flares.map((flare) => ({ kind: 'flare', ...flare })), ...radioEvents]
+  return selectOverlappingEvents(events, interval).sort(compareSignificance)
 }
 
 function deduplicateEvents(events, isSameEvent) {

@@ -16,7 +16,7 @@ export default {
   },
   offline: {
     title: 'Offline — try again when connected.',
-    message: 'NOAA did not answer. Your session is saved on this phone.',
+    message: 'NOAA did not answer.',
   },
   expired: {
     message:
@@ -26,7 +26,7 @@ export default {
   notCompleted: 'Stop the session to compare it with solar activity.',
   stale: {
     title: 'Saved {{age}} ago',
-    message: 'NOAA could not be refreshed, so this may be out of date.',
+    message: 'Stale: the refresh failed.',
   },
   missing: {
     title: 'Could not load {{parts}}',
@@ -48,7 +48,7 @@ export default {
     otherEvents_other: '{{count}} more of your events coincide too.',
     belowHorizon: 'The Sun was below the horizon for your whole session.',
     eventBelowHorizon: 'The Sun was below the horizon at the time of your event.',
-    belowHorizonDetail: 'Your dish could not see it, so nothing counts as a match.',
+    belowHorizonDetail: 'Nothing counts as a match.',
     noMatch: 'The Sun was active, but nothing that you logged matches.',
     noObserverEvents: 'The Sun was active, but this session has no events to compare.',
     quiet: 'The Sun was quiet during your session.',
@@ -72,6 +72,7 @@ export default {
     cursorTime: '{{time}} UT',
     cursorGap: 'no flux',
     cursorPower: 'You {{level}} dB',
+    cursorEvent: { burst: 'Your burst', mark: 'Your event' },
     clearCursor: 'Clear the cursor',
   },
   indices: {
@@ -98,7 +99,7 @@ export default {
     peakTime: 'peak {{time}}',
     peakFlux: '{{flux}} sfu',
     notCovered: 'not a frequency you covered',
-    belowHorizon: 'Sun below the horizon',
+    belowHorizon: 'Sun not up',
     match: 'Match',
   },
   credit: 'NOAA SWPC · fetched {{time}} UT',

@@ -3,18 +3,15 @@ import { ScrollView, View } from 'react-native'
 
 import { assessComparison } from '../../domain/solar/assessComparison.js'
 import { isPublicationPending } from '../../domain/solar/comparison.js'
-import { useIsLandscape } from '../../hooks/useIsLandscape.js'
 import { FetchNotices } from './FetchNotices.js'
-import { FetchProgress } from './FetchProgress.js'
 import { IndicesCard } from './IndicesCard.js'
 import { OfficialEventList } from './OfficialEventList.js'
 import { SourceCredit } from './SourceCredit.js'
 import { TimelineCard } from './TimelineCard.js'
 import { VerdictCard } from './VerdictCard.js'
 
-/** A comparison in one column, or in landscape with the plot fixed beside the rest. */
-export function ComparisonContent({ journalEntry, comparison, isFetching, onRetry }) {
-  const isLandscape = useIsLandscape()
+/** The cards of a comparison. In landscape the plot stays fixed and the rest scrolls beside it. */
+export function ComparisonContent({ journalEntry, comparison, isLandscape, onRetry }) {
   const { session, events } = journalEntry
   const { verdict, results } = useMemo(
     () => assessComparison({ session, events, comparison }),
@@ -30,26 +27,28 @@ export function ComparisonContent({ journalEntry, comparison, isFetching, onRetr
       isFilling={isLandscape}
     />
   )
+  const cards = (
+    <>
+      <FetchNotices comparison={comparison} onRetry={onRetry} />
+      <VerdictCard verdict={verdict} />
+      {!isLandscape && timeline}
+      <IndicesCard
+        solarIndices={comparison.solarIndices}
+        isPending={isPending && !comparison.missingParts.includes('solarIndices')}
+      />
+      <OfficialEventList results={results} isPending={isPending} />
+      <SourceCredit fetchedAt={comparison.fetchedAt} />
+    </>
+  )
+  if (!isLandscape) return cards
   return (
     <View className="flex-1 flex-row gap-3 px-4">
-      {isLandscape && <View className="flex-[1.3] pb-2 pt-1">{timeline}</View>}
-      <ScrollView className="flex-1" showsVerticalScrollIndicator={false}>
-        <View className="gap-3 pt-1">
-          {isFetching ? (
-            <FetchProgress sessionId={session.id} />
-          ) : (
-            <FetchNotices comparison={comparison} onRetry={onRetry} />
-          )}
-          <VerdictCard verdict={verdict} />
-          {!isLandscape && timeline}
-          <IndicesCard
-            solarIndices={comparison.solarIndices}
-            isPending={isPending && !comparison.missingParts.includes('solarIndices')}
-          />
-          <OfficialEventList results={results} isPending={isPending} />
-          <SourceCredit fetchedAt={comparison.fetchedAt} />
-        </View>
-      </ScrollView>
+      <View className="flex-[1.3] pb-2 pt-1">{timeline}</View>
+      <View className="flex-1">
+        <ScrollView showsVerticalScrollIndicator={false}>
+          <View className="gap-3 pt-1">{cards}</View>
+        </ScrollView>
+      </View>
     </View>
   )
 }

@@ -6,15 +6,19 @@ import { ProgressBar } from '../../components/ProgressBar.js'
 import { useSolarStore } from '../../hooks/useStores.js'
 
 /** Subscribes by itself, so that a progress step does not render the plot again. */
-export function FetchProgress({ sessionId }) {
+export function FetchProgress({ sessionId, className = '' }) {
   const { t } = useTranslation('solar')
   const percent = useSolarStore((state) => state.entries[sessionId]?.progressPercent ?? 0)
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">
-        <ProgressBar fraction={percent / 100} label={t('loading.title')} />
-      </View>
-      <AppText variant="caption" color="secondary" isTabular className="min-w-8 text-right">
+    <View className={`gap-1.5 ${className}`}>
+      <ProgressBar fraction={percent / 100} label={t('loading.title')} />
+      <AppText
+        variant="caption"
+        color="secondary"
+        isTabular
+        maxFontSizeMultiplier={1.15}
+        className="text-center"
+      >
         {t('loading.percent', { percent })}
       </AppText>
     </View>

@@ -7,9 +7,11 @@ import { Screen } from '../../components/Screen.js'
 import { ScreenHeader } from '../../components/ScreenHeader.js'
 import { formatDate, formatDayAndMonth, formatTime } from '../../domain/journal/formatTime.js'
 import { getComparisonWindow } from '../../domain/solar/intervals.js'
+import { useIsLandscape } from '../../hooks/useIsLandscape.js'
 import { useJournalStore, useSolarStore } from '../../hooks/useStores.js'
 import { ComparisonContent } from './ComparisonContent.js'
 import { ComparisonPlaceholder } from './ComparisonPlaceholder.js'
+import { FetchProgress } from './FetchProgress.js'
 
 function formatWindow(t, { fromMs, toMs }) {
   const times = { from: formatTime(fromMs), to: formatTime(toMs) }
@@ -22,6 +24,7 @@ function formatWindow(t, { fromMs, toMs }) {
 export function SolarComparisonScreen({ route }) {
   const { sessionId } = route.params
   const { t } = useTranslation('solar')
+  const isLandscape = useIsLandscape()
   const journalEntry = useJournalStore((state) => state.entries[sessionId])
   const status = useSolarStore((state) => state.entries[sessionId]?.status)
   const comparison = useSolarStore((state) => state.entries[sessionId]?.comparison)
@@ -43,18 +46,19 @@ export function SolarComparisonScreen({ route }) {
       title={t('title')}
       subtitle={isCompleted && formatWindow(t, getComparisonWindow(session))}
     >
-      {isCompleted && refresh && (
-        <IconButton icon="refresh" label={t('refresh')} isDisabled={isFetching} onPress={refresh} />
+      {hasComparison && isFetching && <FetchProgress sessionId={sessionId} className="mr-2 w-10" />}
+      {hasComparison && !isFetching && refresh && (
+        <IconButton icon="refresh" label={t('refresh')} onPress={refresh} />
       )}
     </ScreenHeader>
   )
   return (
-    <Screen header={header} isScrollable={!hasComparison}>
+    <Screen header={header} isScrollable={!(hasComparison && isLandscape)}>
       {hasComparison && (
         <ComparisonContent
           journalEntry={journalEntry}
           comparison={comparison}
-          isFetching={isFetching}
+          isLandscape={isLandscape}
           onRetry={refresh}
         />
       )}

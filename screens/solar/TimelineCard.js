@@ -8,17 +8,20 @@ import { IconButton } from '../../components/IconButton.js'
 import { getComparisonWindow } from '../../domain/solar/intervals.js'
 import { isFluxRetained } from '../../domain/solar/retention.js'
 import { useStoredSource } from '../../hooks/useStoredSource.js'
-import { formatCursorReadout } from './formatTimelineText.js'
+import { formatCursorEvents, formatCursorReadout } from './formatTimelineText.js'
 import { LANES_ONLY_HEIGHT } from './timelineLayout.js'
 import { TimelinePlot } from './TimelinePlot.js'
 
-const PLOT_HEIGHT = 262
+const PLOT_HEIGHT = 254
+
+// The header keeps one height, so the plot does not move under a finger when the cursor appears.
+const HEADER_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 }
 
 function MissingFluxMessage({ session, fetchedAt }) {
   const { t } = useTranslation('solar')
   const wasRetained = isFluxRetained(getComparisonWindow(session), Date.parse(fetchedAt))
   return (
-    <View className="grow justify-center gap-0.5 px-3.5 py-2">
+    <View className="grow justify-center gap-0.5 px-3.5 pb-4">
       <AppText variant="strong" className="text-center">
         {t('notAvailable')}
       </AppText>
@@ -26,6 +29,32 @@ function MissingFluxMessage({ session, fetchedAt }) {
         {t(wasRetained ? 'plot.fluxAbsent' : 'plot.fluxExpired')}
       </AppText>
     </View>
+  )
+}
+
+function CursorReadout({ timeline, onClear }) {
+  const { t } = useTranslation('solar')
+  const eventNames = formatCursorEvents(t, timeline)
+  return (
+    <>
+      <View className="flex-1">
+        <AppText variant="smallStrong" isTabular {...HEADER_TEXT_PROPS}>
+          {formatCursorReadout(t, timeline)}
+        </AppText>
+        {eventNames ? (
+          <AppText variant="caption" color="secondary" {...HEADER_TEXT_PROPS}>
+            {eventNames}
+          </AppText>
+        ) : null}
+      </View>
+      <IconButton
+        icon="close"
+        color="secondary"
+        label={t('plot.clearCursor')}
+        className="-mr-3.5"
+        onPress={onClear}
+      />
+    </>
   )
 }
 
@@ -43,30 +72,13 @@ export function TimelineCard({ journalEntry, comparison, matchedEvent, isFilling
 
   return (
     <Card className={`pb-1.5 pr-3.5 ${isFilling ? 'flex-1' : ''}`}>
-      <View className="h-10 flex-row items-center pl-3.5">
+      <View className="h-12 flex-row items-center pl-3.5">
         {cursorMs === null ? (
-          <AppText variant="label" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+          <AppText variant="label" color="secondary" {...HEADER_TEXT_PROPS}>
             {t('plot.title')}
           </AppText>
         ) : (
-          <>
-            <AppText
-              variant="smallStrong"
-              isTabular
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
-              className="flex-1"
-            >
-              {formatCursorReadout(t, timeline)}
-            </AppText>
-            <IconButton
-              icon="close"
-              color="secondary"
-              label={t('plot.clearCursor')}
-              className="-mr-3.5"
-              onPress={() => setCursorMs(null)}
-            />
-          </>
+          <CursorReadout timeline={timeline} onClear={() => setCursorMs(null)} />
         )}
       </View>
       {!hasFlux && (

@@ -89,10 +89,10 @@ export function drawTimeline(painter, size, timeline) {
     drawMarkerLine(painter, { area: areas.whole, x, color: colors.event })
   }
   drawObserverLane(painter, { area: areas.observer, timeScale, powerSeries, events, candidates })
+  if (cursorMs !== null) {
+    const sample = findSampleAt(xray, cursorMs)
+    const y = sample ? getY(sample.flux) : NaN
+    drawCursor(painter, { area: areas.whole, x: timeScale(cursorMs), y })
+  }
   drawFlareTags(painter, { area: areas.flux, window, timeScale, flares, getY })
-
-  if (cursorMs === null) return
-  const sample = findSampleAt(xray, cursorMs)
-  const y = sample ? getY(sample.flux) : NaN
-  drawCursor(painter, { area: areas.whole, x: timeScale(cursorMs), y })
 }

@@ -6,7 +6,14 @@ import { formatNumber } from '../../domain/journal/formatNumber.js'
 import { formatTime, MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
 import { formatFlareClass } from '../../domain/solar/flareClass.js'
 import { findPeakSample, findSampleAt } from '../../domain/solar/fluxSeries.js'
-import { getComparisonWindow } from '../../domain/solar/intervals.js'
+import {
+  doIntervalsOverlap,
+  getComparisonWindow,
+  getObserverEventInterval,
+  padInterval,
+} from '../../domain/solar/intervals.js'
+import { listOfficialEvents } from '../../domain/solar/officialEvents.js'
+import { formatEventTitle } from './formatSolarText.js'
 
 /** The highest level within half a minute of `timeMs`, or undefined where there is none. */
 function findPowerDbAt({ startMs, stepMs, powerDb }, timeMs) {
@@ -27,6 +34,18 @@ export function formatCursorReadout(t, { comparison, powerSeries, cursorMs }) {
   ]
     .filter(Boolean)
     .join(' · ')
+}
+
+/** Names the observer's and NOAA's events within a minute of the cursor, or returns ''. */
+export function formatCursorEvents(t, { journalEntry, comparison, cursorMs }) {
+  const interval = padInterval({ fromMs: cursorMs, toMs: cursorMs }, MS_PER_MINUTE)
+  const observerNames = journalEntry.events
+    .filter((event) => doIntervalsOverlap(getObserverEventInterval(event), interval))
+    .map(({ label, kind }) => label || t(`plot.cursorEvent.${kind}`))
+  const officialNames = listOfficialEvents(comparison, interval).map((event) =>
+    formatEventTitle(t, event)
+  )
+  return [...new Set([...observerNames, ...officialNames])].join(' · ')
 }
 
 export function formatTimelineSummary(t, { journalEntry, comparison }) {

@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale'
 
 import { AXIS_ROW_HEIGHT } from '../../components/plots/axes.js'
 
-const GUTTER_WIDTH = 46
+const GUTTER_WIDTH = 52
 const FLARE_LANE_HEIGHT = 20
 const RADIO_LANE_HEIGHT = 22
 const OBSERVER_LANE_HEIGHT = 46

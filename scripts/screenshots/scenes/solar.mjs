@@ -57,6 +57,15 @@ function createScene(name, options, finishScene) {
 }
 
 export default [
+  {
+    name: 'solar-compare-footer',
+    options: { startUT: DAYS_AFTER_SESSION_UT },
+    async run(app) {
+      await seedSession(app, {})
+      await app.navigate('SessionDetail', { sessionId: SOLAR_SESSION_ID })
+      await app.waitForText(/^NOAA keeps/)
+    },
+  },
   createScene('match', { isScreen: true }),
   createScene(
     'cursor',
@@ -66,7 +75,7 @@ export default [
     },
     async (app) => {
       const plot = app.page.getByRole('img', { name: /Solar activity/ })
-      await plot.tap({ position: { x: 212, y: 100 } })
+      await plot.tap({ position: { x: 196, y: 100 } })
       await app.waitForText(/UT · M/)
     }
   ),
@@ -86,7 +95,11 @@ export default [
     await app.press('Refresh from NOAA')
     await app.waitForText(/^Saved/)
   }),
-  createScene('flux-expired', { startUT: '2026-05-05T09:00:00Z', scenario: 'eventsOnly' }),
+  createScene('flux-expired', {
+    startUT: '2026-05-05T09:00:00Z',
+    scenario: 'eventsOnly',
+    isScreen: true,
+  }),
   createScene('expired', { startUT: '2026-07-01T09:00:00Z', expectedText: /^Data not available/ }),
   createScene('parts-missing', { scenario: 'fluxOnly' }),
   createScene('flux-gap', { scenario: 'outage', events: [] }),
