@@ -25,14 +25,14 @@ export function Button({
   ...touchableProps
 }) {
   const appearance = isDisabled ? DISABLED_APPEARANCE : APPEARANCE_BY_VARIANT[variant]
-  const layoutClass = isStacked ? 'flex-col gap-1 px-1' : 'flex-row gap-2 px-3'
+  const layoutClass = isStacked ? 'flex-col gap-0.5 px-1 py-1' : 'flex-row gap-2 px-2.5 py-2'
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       hasHaptics={variant !== 'text'}
-      className={`min-h-[52px] items-center justify-center rounded-control border py-2 ${layoutClass} ${appearance.className} ${className}`}
+      className={`min-h-[52px] items-center justify-center rounded-control border ${layoutClass} ${appearance.className} ${className}`}
       {...touchableProps}
     >
       {isBusy && <Spinner color={appearance.color} />}
@@ -40,6 +40,7 @@ export function Button({
       <AppText
         variant={isStacked ? 'smallStrong' : 'strong'}
         color={appearance.color}
+        maxFontSizeMultiplier={1.5}
         className="shrink text-center"
       >
         {label}

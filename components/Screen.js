@@ -38,7 +38,10 @@ export function Screen({ tab, header, footer, isScrollable = true, children }) {
           </View>
         )}
         {footer && (
-          <View className="gap-2 px-4 pt-2" style={{ paddingBottom: Math.max(bottomInset, 12) }}>
+          <View
+            className={`gap-2 px-4 pt-2 ${isScrollable ? 'border-t border-hairline' : ''}`}
+            style={{ paddingBottom: Math.max(bottomInset, 12) }}
+          >
             {footer}
           </View>
         )}

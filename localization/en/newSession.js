@@ -3,7 +3,7 @@ export default {
   start: 'Start',
   incomplete: {
     name: 'Choose a preset or enter a name to start.',
-    pointing: 'Enter where the dish points to start.',
+    pointing: 'Enter valid coordinates to start.',
     site: 'Set your site to start a drift scan.',
     span: 'Enter a valid band to start.',
   },

@@ -2,10 +2,15 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button } from '../../components/Button.js'
+import { useIsNarrow } from '../../hooks/useIsNarrow.js'
 
 export function LiveControls({ isPaused, isVertical, onPause, onResume, onMarkEvent, onStop }) {
   const { t } = useTranslation('live')
-  const sharedProps = { isStacked: isVertical, className: isVertical ? 'flex-1' : 'shrink grow' }
+  const isNarrow = useIsNarrow()
+  const sharedProps = {
+    isStacked: isVertical || isNarrow,
+    className: isVertical ? 'flex-1' : 'grow',
+  }
   return (
     <View className={isVertical ? 'w-24 gap-2' : 'flex-row gap-2'}>
       <Button

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { Readout } from '../../components/Readout.js'
 import { formatNumber } from '../../domain/journal/formatNumber.js'
+import { isBurstSession } from '../../domain/spectrum/display/waterfallView.js'
+import { useIsNarrow } from '../../hooks/useIsNarrow.js'
 import { useJournalStore, useRecordingStore } from '../../hooks/useStores.js'
 import { useLiveSession } from './useLiveSession.js'
 
+const MIN_WIDTH_WITH_BURST_COUNT = 800
 // Keeps a caption's line, so that the plot does not move when the first frame arrives.
 const BLANK_CAPTION = '\u00a0'
 
@@ -27,7 +30,7 @@ function PeakReadout({ isCompact }) {
       value={frequency}
       unit={t('readouts.megahertz')}
       caption={level === null ? BLANK_CAPTION : t('readouts.peakLevel', { level })}
-      className={isCompact ? 'min-w-[124px]' : 'shrink basis-[156px]'}
+      className={isCompact ? 'min-w-[124px]' : 'min-w-[152px]'}
     />
   )
 }
@@ -68,16 +71,19 @@ function BurstReadout({ sessionId }) {
   return <Readout isCompact label={t('readouts.bursts')} value={String(burstCount)} />
 }
 
-/** `isCompact` fits them into the landscape header, which also has room for the burst count. */
-export function LiveReadouts({ sessionId, isCompact }) {
-  const { anomalyThresholdDb, presetKind } = useLiveSession(sessionId)
-  const hasBursts = presetKind === 'solar' || presetKind === 'planetary'
+/** `isInHeader` fits them into the landscape header, where a wide phone also has the burst count. */
+export function LiveReadouts({ sessionId, isInHeader }) {
+  const session = useLiveSession(sessionId)
+  const { width, fontScale } = useWindowDimensions()
+  const isCompact = useIsNarrow() || isInHeader
+  const hasBurstCount =
+    isInHeader && isBurstSession(session) && width / fontScale >= MIN_WIDTH_WITH_BURST_COUNT
   return (
-    <View className={isCompact ? 'flex-row gap-4 pr-3' : 'flex-row justify-between gap-2'}>
+    <View className={isInHeader ? 'flex-row gap-3 pr-2' : 'flex-row justify-between gap-1'}>
       <PeakReadout isCompact={isCompact} />
       <SignalReadout isCompact={isCompact} />
-      <AnomalyReadout threshold={anomalyThresholdDb} isCompact={isCompact} />
-      {isCompact && hasBursts && <BurstReadout sessionId={sessionId} />}
+      <AnomalyReadout threshold={session.anomalyThresholdDb} isCompact={isCompact} />
+      {hasBurstCount && <BurstReadout sessionId={sessionId} />}
     </View>
   )
 }

@@ -37,7 +37,7 @@ function LiveSession({ sessionId, status }) {
       onStop={() => setOpenSheetName('stop')}
     />
   )
-  const readouts = <LiveReadouts sessionId={sessionId} isCompact={isLandscape} />
+  const readouts = <LiveReadouts sessionId={sessionId} isInHeader={isLandscape} />
 
   return (
     <Screen

@@ -8,6 +8,7 @@ import { parseArgs } from 'node:util'
 
 import { VIEWPORTS } from '../../test/browser/support/appDriver.mjs'
 import { startPreview } from '../../test/browser/support/preview.mjs'
+import { scaleText } from './scaleText.mjs'
 
 const SCENES_DIRECTORY = new URL('scenes/', import.meta.url)
 const OUTPUT_DIRECTORY = new URL('../../screenshots/', import.meta.url)
@@ -28,22 +29,6 @@ async function saveScreenshot(app, name) {
   await app.page.waitForTimeout(LAYOUT_DELAY_MS)
   await app.page.screenshot({ path: fileURLToPath(new URL(`${name}.png`, OUTPUT_DIRECTORY)) })
   console.log(`screenshots/${name}.png`)
-}
-
-// Runs in the page. Browsers have no system text size, so every text element is enlarged instead.
-function scaleText(scale) {
-  const textSizes = [...document.querySelectorAll('[dir="auto"], input, textarea')]
-    .map((element) => ({ element, style: getComputedStyle(element) }))
-    .filter(({ style }) => !style.fontFamily.includes('Ionicons'))
-    .map(({ element, style }) => [
-      element,
-      parseFloat(style.fontSize),
-      parseFloat(style.lineHeight),
-    ])
-  for (const [element, fontSize, lineHeight] of textSizes) {
-    element.style.fontSize = `${fontSize * scale}px`
-    element.style.lineHeight = `${lineHeight * scale}px`
-  }
 }
 
 function setNightVision(app, nightVision) {
