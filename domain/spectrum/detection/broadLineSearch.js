@@ -3,7 +3,7 @@
 
 import { LINE_WINDOW_MHZ } from '../lineTable.js'
 import { computeRobustSigma } from '../statistics.js'
-import { CELL_WIDTH_MHZ, findPeakCells, getCellOffsetMHz, smoothCells } from './cells.js'
+import { ALL_CELLS, CELL_WIDTH_MHZ, findPeakCells, getCellOffsetMHz, smoothCells } from './cells.js'
 import { computeDotProduct, computePowers, fitLeastSquares } from './leastSquares.js'
 import { measureLine } from './lineShape.js'
 
@@ -32,16 +32,18 @@ const MIN_SIGNIFICANCE_IF_RIPPLE_WIDTH = 10
 const MIN_BAND_WIDTHS = { withReference: 2.5, withoutReference: 4 }
 const MIN_SIDE_WIDTHS = 1.3
 
-const getBaselineTerms = (cell) => computePowers(getCellOffsetMHz(cell), BASELINE_DEGREE)
+const BASELINE_TERMS = ALL_CELLS.map((cell) =>
+  computePowers(getCellOffsetMHz(cell), BASELINE_DEGREE)
+)
 
 function fitBaseline(levelsDb, baselineCells) {
   const { coefficients, covariance } = fitLeastSquares(
-    baselineCells.map(getBaselineTerms),
+    baselineCells.map((cell) => BASELINE_TERMS[cell]),
     baselineCells.map((cell) => levelsDb[cell]),
     baselineCells.map(() => 1)
   )
   const excessDb = levelsDb.map(
-    (levelDb, cell) => levelDb - computeDotProduct(getBaselineTerms(cell), coefficients)
+    (levelDb, cell) => levelDb - computeDotProduct(BASELINE_TERMS[cell], coefficients)
   )
   return { baselineCells, excessDb, covariance }
 }
@@ -66,7 +68,7 @@ function fitClippedBaseline({ levelsDb, cells }, isSearched) {
 }
 
 function computeBaselineVariance({ covariance }, cell) {
-  const terms = getBaselineTerms(cell)
+  const terms = BASELINE_TERMS[cell]
   const weightedTerms = covariance.map((row) => computeDotProduct(row, terms))
   return computeDotProduct(terms, weightedTerms)
 }

@@ -3,6 +3,7 @@
 export const CELL_WIDTH_MHZ = 0.01
 const CENTER_CELL = 100
 export const CELL_COUNT = 2 * CENTER_CELL + 1
+export const ALL_CELLS = Array.from({ length: CELL_COUNT }, (_, cell) => cell)
 
 /** Offset from the rest frequency. `cell` may be fractional. */
 export function getCellOffsetMHz(cell) {

@@ -3,7 +3,7 @@
 
 import { HYDROGEN_LINE, LINE_WINDOW_MHZ } from '../lineTable.js'
 import { searchBroadLine } from './broadLineSearch.js'
-import { CELL_COUNT, CELL_WIDTH_MHZ, getCellOffsetMHz } from './cells.js'
+import { ALL_CELLS, CELL_WIDTH_MHZ, getCellOffsetMHz } from './cells.js'
 import { computeProfile, selectSegments } from './lineProfile.js'
 import { applyMaskLimits } from './masks.js'
 import { searchNarrowLine } from './narrowLineSearch.js'
@@ -14,8 +14,6 @@ const MAX_STEP_MHZ = 0.025
 const STEP_TOLERANCE_MHZ = 1e-6
 // 300 kHz for a line and 150 kHz of baseline on each side.
 const MIN_CELL_COUNT = 60
-
-const ALL_CELLS = Array.from({ length: CELL_COUNT }, (_, cell) => cell)
 
 const getCellFrequencyMHz = (cell) => HYDROGEN_LINE.restMHz + getCellOffsetMHz(cell)
 

@@ -21,15 +21,18 @@ export function fitLeastSquares(rows, values, weights) {
   const termCount = rows[0].length
   const normalRows = rows[0].map(() => new Array(termCount).fill(0))
   const projections = new Array(termCount).fill(0)
-  // Hermes accumulates the normal equations several times faster in this loop than in mmul.
+  // The normal matrix is symmetric, so only its lower triangle is accumulated.
   for (let index = 0; index < rows.length; index++) {
     const row = rows[index]
     for (let term = 0; term < termCount; term++) {
       const weightedTerm = row[term] * weights[index]
       const normalRow = normalRows[term]
       projections[term] += weightedTerm * values[index]
-      for (let other = 0; other < termCount; other++) normalRow[other] += weightedTerm * row[other]
+      for (let other = 0; other <= term; other++) normalRow[other] += weightedTerm * row[other]
     }
+  }
+  for (let term = 0; term < termCount; term++) {
+    for (let other = 0; other < term; other++) normalRows[other][term] = normalRows[term][other]
   }
   const covariance = inverse(new Matrix(normalRows)).to2DArray()
   const coefficients = covariance.map((row) => computeDotProduct(row, projections))

@@ -12,6 +12,8 @@ const EDGE_FRACTION = 0.12
 const MAX_EDGE_MHZ = 0.3
 // A mask or a hop seam is bridged. A wider gap stays a gap.
 const MAX_BRIDGED_GAP_MHZ = 0.085
+// A median of this many values rejects spikes, and costs far less than one of every bin.
+const MAX_BLOCK_COUNT = 12
 const MAX_ROUGHNESS_BIN_COUNT = 5
 // Samples on each side: wider than a narrow line, and less than half a period of passband ripple.
 const TREND_RADIUS = 10
@@ -52,28 +54,41 @@ function measureRoughness(powerDb, firstBin, binCount) {
   return sumDb / binCount
 }
 
+// The median of the bins, or of the means of blocks of bins where they are many. NaN in a gap.
+function summarizeBins(powerDb, firstBin, blockCount, blockSize) {
+  const meansDb = []
+  let peakDb = -Infinity
+  let bin = firstBin
+  for (let block = 0; block < blockCount; block++) {
+    let sumDb = 0
+    for (const endBin = bin + blockSize; bin < endBin; bin++) {
+      const levelDb = powerDb[bin]
+      sumDb += levelDb
+      if (levelDb > peakDb) peakDb = levelDb
+    }
+    if (sumDb > -Infinity) meansDb.push(sumDb / blockSize)
+  }
+  return { levelDb: computeMedianInPlace(meansDb), peakDb }
+}
+
 // A sample summarizes a group of bins about one cell wide.
 function collectSamples({ startMHz, stepMHz, powerDb }) {
-  const groupSize = Math.max(1, Math.round(CELL_WIDTH_MHZ / stepMHz))
+  const binsPerCell = Math.max(1, CELL_WIDTH_MHZ / stepMHz)
+  const blockSize = Math.ceil(binsPerCell / MAX_BLOCK_COUNT)
+  const blockCount = Math.round(binsPerCell / blockSize)
+  const groupSize = blockCount * blockSize
   const roughnessBinCount = Math.min(groupSize, MAX_ROUGHNESS_BIN_COUNT)
   const startOffsetMHz = startMHz - HYDROGEN_LINE.restMHz
   const firstBin = Math.max(0, Math.ceil((-READ_OFFSET_MHZ - startOffsetMHz) / stepMHz))
   const endBin = Math.min(powerDb.length, (READ_OFFSET_MHZ - startOffsetMHz) / stepMHz)
-  const group = new Float64Array(Math.min(groupSize, powerDb.length))
   const samples = []
   for (let groupStart = firstBin; groupStart + groupSize <= endBin; groupStart += groupSize) {
-    let valueCount = 0
-    let peakDb = -Infinity
-    for (let bin = groupStart; bin < groupStart + groupSize; bin++) {
-      const levelDb = powerDb[bin]
-      if (levelDb > -Infinity) group[valueCount++] = levelDb
-      if (levelDb > peakDb) peakDb = levelDb
-    }
-    if (valueCount === 0) continue
+    const { levelDb, peakDb } = summarizeBins(powerDb, groupStart, blockCount, blockSize)
+    if (Number.isNaN(levelDb)) continue
     samples.push({
       offsetMHz: startOffsetMHz + (groupStart + (groupSize - 1) / 2) * stepMHz,
       widthMHz: groupSize * stepMHz,
-      levelDb: computeMedianInPlace(group, valueCount),
+      levelDb,
       peakDb,
       roughnessDb: measureRoughness(powerDb, groupStart, roughnessBinCount),
     })

@@ -103,7 +103,9 @@ export function measureLine(profile, peak) {
   const widthMHz = (highCell - lowCell) * CELL_WIDTH_MHZ
   const minWidthMHz = Math.max(MIN_LINE_WIDTH_KHZ / 1000, MIN_WIDTH_BIN_COUNT * profile.stepMHz)
   const hasLineWidth = widthMHz >= minWidthMHz && widthMHz <= MAX_WIDTH_MHZ
-  const hasLineStrength = strengthDb >= MIN_STRENGTH_DB && strengthDb <= MAX_STRENGTH_DB
+  // A local baseline can absorb part of a strong signal, so the upper limit is on the whole level.
+  const aboveMedianDb = profile.levelsDb[cell] - computeMedian(profile.levelsDb)
+  const hasLineStrength = strengthDb >= MIN_STRENGTH_DB && aboveMedianDb <= MAX_STRENGTH_DB
   if (!hasLineWidth || !hasLineStrength) return null
 
   const line = {

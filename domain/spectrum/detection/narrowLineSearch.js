@@ -107,8 +107,10 @@ export function searchNarrowLine(profile) {
   const invertedDb = filteredDb.map((levelDb) => -levelDb)
   const dipFits = fitLines(findPeakCells(invertedDb, searchedCells).slice(0, 1))
   const dipSigma = Math.max(...dipFits.map((fit) => -fit.significanceSigma))
-  const lines = peakFits
-    .filter((fit) => fit.significanceSigma > MAX_SHOULDER_FRACTION * dipSigma)
-    .map((fit) => measureLine(profile, fit))
-  return lines.find((line) => line !== null) ?? null
+  for (const fit of peakFits) {
+    const isShoulder = fit.significanceSigma <= MAX_SHOULDER_FRACTION * dipSigma
+    const line = isShoulder ? null : measureLine(profile, fit)
+    if (line) return line
+  }
+  return null
 }
