@@ -4,8 +4,7 @@ import { addSessions } from './addSessions.js'
 import { SAMPLE_TARGETS } from './sampleLibrary.js'
 import { getSubjectFields } from './sampleSessions.js'
 
-export const LARGE_JOURNAL_SESSION_COUNT = 2000
-
+const SESSION_COUNT = 2000
 const SESSION_SPACING_MS = 19 * MS_PER_HOUR
 const SUBJECTS = [...Object.keys(SAMPLE_TARGETS), 'sun', 'jupiter']
 const OBSERVATION_NOTES = [
@@ -36,8 +35,6 @@ function planLogSession(index, timeMs) {
 /** Adds years of log-only sessions, for timing the screens. Resolves to the number added. */
 export function loadLargeJournal({ deviceStore, journalStore }, onProgress) {
   const timeMs = deviceStore.getState().getCurrentTime()
-  const plans = Array.from({ length: LARGE_JOURNAL_SESSION_COUNT }, (_, index) =>
-    planLogSession(index, timeMs)
-  )
+  const plans = Array.from({ length: SESSION_COUNT }, (_, index) => planLogSession(index, timeMs))
   return addSessions(journalStore, plans, { batchSize: 100, onProgress })
 }

@@ -23,6 +23,21 @@ const DISH = '1.5 m mesh dish, can feed, filtered LNA at the feed, RTL-SDR at 2.
 const SOLAR_RIG = 'Log-periodic feed on the 1.5 m dish, wideband LNA, FM notch, swept receiver.'
 const DIPOLES = 'Two dipoles at 20.1 MHz, 3 m high, into the shortwave receiver. Logged by ear.'
 
+const LINE_BY_SUBJECT = {
+  cassiopeia: {
+    lineStrengthDb: 0.3,
+    clouds: [{ offsetMHz: 0.26, widthMHz: 0.12, strengthDb: 0.4 }],
+  },
+  scutum: {
+    lineStrengthDb: 0.15,
+    clouds: [
+      { offsetMHz: -0.08, widthMHz: 0.2, strengthDb: 0.3 },
+      { offsetMHz: -0.38, widthMHz: 0.2, strengthDb: 0.26 },
+    ],
+  },
+  orion: { lineStrengthDb: 0.03, clouds: [{ offsetMHz: -0.02, widthMHz: 0.09, strengthDb: 0.3 }] },
+}
+
 const OLDER_SESSION_FRAME_COUNT = 24
 const OLDER_SESSIONS = [
   { daysAgo: 9, subject: 'cassiopeia', minutes: 42, notes: 'Perseus arm shows well.' },
@@ -37,7 +52,7 @@ const OLDER_SESSIONS = [
 ]
 
 /** The session fields that a preset fills in. */
-export function getPresetFields(presetKind) {
+function getPresetFields(presetKind) {
   const band = BUILT_IN_BANDS.find(({ id }) => id === BAND_ID_BY_PRESET_KIND[presetKind])
   return { presetKind, bandId: band.id, bandName: band.name, ...getDisplaySpan(band) }
 }
@@ -96,8 +111,7 @@ function planHydrogenSession(startMs) {
       { minute: 5.8, label: 'Spike again: the USB hub?', freqMHz: 1420.004 },
       { minute: 10.7, label: 'Nudged the dish west' },
     ],
-    createSignal: (session) =>
-      createHydrogenSignal(session, { intervalMs: 6000, hasReference: true }),
+    createSignal: (session) => createHydrogenSignal(session, { intervalMs: 6000 }),
   }
 }
 
@@ -132,8 +146,7 @@ function planDriftScan(dayNumber) {
     id: 'sample-drift',
     fields: { ...plan.fields, ...startPosition, drift },
     marks: [{ minute: 185, label: 'Cygnus A on the meridian' }],
-    createSignal: (session) =>
-      createDriftSignal(session, { intervalMs: 100_000, binCount: 512, hasReference: true }),
+    createSignal: (session) => createDriftSignal(session, { intervalMs: 100_000, binCount: 512 }),
   }
 }
 
@@ -156,7 +169,7 @@ function createOlderSignal(session, subject, durationMs) {
   const intervalMs = durationMs / OLDER_SESSION_FRAME_COUNT
   return subject === 'sun'
     ? createSolarSignal(session, { intervalMs, flareOffsetMs: 2 * durationMs })
-    : createHydrogenSignal(session, { intervalMs, binCount: 512, hasReference: true })
+    : createHydrogenSignal(session, { intervalMs, binCount: 512, ...LINE_BY_SUBJECT[subject] })
 }
 
 function planOlderSession({ daysAgo, subject, minutes, notes }, latestDayNumber) {

@@ -1,6 +1,8 @@
 // A signal is `{ intervalMs, generateFrame(timeMs), generateReferenceFrame?(timeMs) }`. Frames are
 // few and far apart, because a phone has to synthesize and analyse all of them within seconds.
 
+import { sum } from 'd3-array'
+
 import { computeEquatorialPosition, computeGalacticPosition } from '../../domain/sky/ephemeris.js'
 import { convertVelocityToFrequency, getLsrCorrectionAt } from '../../domain/sky/sessionSky.js'
 import { generateHydrogenFrame } from '../receiver/hydrogenFrames.js'
@@ -23,15 +25,35 @@ function getLocalGasFrequency(session, timeMs) {
   return convertVelocityToFrequency(LOCAL_GAS_VELOCITY_KM_PER_S, correctionKmPerS)
 }
 
-/** A tracked position. `options` are those of generateHydrogenFrame, and `hasReference`. */
-export function createHydrogenSignal(session, { hasReference = false, ...options }) {
+/** Adds `getExcessDb(frequencyMHz)` to each bin of `frame`. */
+function addExcess(frame, getExcessDb) {
+  const powerDb = frame.powerDb.map(
+    (levelDb, binIndex) => levelDb + getExcessDb(frame.startMHz + binIndex * frame.stepMHz)
+  )
+  return { ...frame, powerDb }
+}
+
+function createReferenceGenerator(options) {
+  return (timeMs) => generateHydrogenFrame(timeMs, { ...options, isPointingAtGround: true })
+}
+
+/**
+ * A tracked position. `clouds` add to the line profile, each `{ offsetMHz, widthMHz, strengthDb }`
+ * from the local gas. The other options are those of generateHydrogenFrame.
+ */
+export function createHydrogenSignal(session, { clouds = [], ...options }) {
   const lineMHz = getLocalGasFrequency(session, Date.parse(session.startUT))
-  const generateReferenceFrame = (timeMs) =>
-    generateHydrogenFrame(timeMs, { ...options, isPointingAtGround: true })
+  const getCloudsDb = (frequencyMHz) =>
+    sum(
+      clouds,
+      ({ offsetMHz, widthMHz, strengthDb }) =>
+        strengthDb * evaluateGaussian(frequencyMHz - lineMHz - offsetMHz, widthMHz)
+    )
   return {
     intervalMs: options.intervalMs,
-    generateFrame: (timeMs) => generateHydrogenFrame(timeMs, { lineMHz, ...options }),
-    generateReferenceFrame: hasReference ? generateReferenceFrame : undefined,
+    generateFrame: (timeMs) =>
+      addExcess(generateHydrogenFrame(timeMs, { lineMHz, ...options }), getCloudsDb),
+    generateReferenceFrame: createReferenceGenerator(options),
   }
 }
 
@@ -48,10 +70,13 @@ export function createDriftSignal(session, options) {
       lineMHz: getLocalGasFrequency(session, timeMs),
       lineStrengthDb: HIGH_LATITUDE_LINE_DB + PLANE_LINE_DB * planeFraction,
     })
-    const continuumDb = PLANE_CONTINUUM_DB * planeFraction
-    return { ...frame, powerDb: frame.powerDb.map((levelDb) => levelDb + continuumDb) }
+    return addExcess(frame, () => PLANE_CONTINUUM_DB * planeFraction)
   }
-  return { ...createHydrogenSignal(session, options), generateFrame }
+  return {
+    intervalMs: options.intervalMs,
+    generateFrame,
+    generateReferenceFrame: createReferenceGenerator(options),
+  }
 }
 
 /** The Sun, with one flare that begins `flareOffsetMs` after the start of the session. */

@@ -11,7 +11,7 @@ function ResultBadge({ summary: { lastLine, burstCount, eventCount } }) {
   const { t } = useTranslation('journal')
   if (burstCount > 0) return <Badge tone="amber" label={t('burstCount', { count: burstCount })} />
   if (lastLine && !lastLine.likelyInterference) {
-    return <Badge tone="amber" label={lastLine.lineName} />
+    return <Badge tone="amber" label={t('line', { lineName: lastLine.lineName })} />
   }
   return eventCount > 0 ? <Badge label={t('eventCount', { count: eventCount })} /> : null
 }
