@@ -9,22 +9,30 @@ const EDGE_INSET_BINS = 0.25
 // Bounds the memory that a receiver with ever-changing grids can take.
 const MAX_TRACKED_EDGE_COUNT = 262_144
 
-/** The lowest level that counts as an anomaly. */
-export function getAnomalyLevel(baselineDb, thresholdDb) {
-  return baselineDb + thresholdDb - LEVEL_EPSILON_DB
-}
-
-/** Ascending `[lowerMHz, upperMHz, …]` of each run of bins at or above `anomalyDb`. */
-export function findExcursionEdges({ startMHz, stepMHz, binCount, powerDb }, anomalyDb) {
-  const halfWidthMHz = (0.5 - EDGE_INSET_BINS) * stepMHz
-  const edgesMHz = []
+/**
+ * Ascending `[firstIndex, lastIndex, …]` of each run of bins at least `thresholdDb` above the
+ * baseline of a trimmed frame. The list is flat because a noisy frame has thousands of runs.
+ */
+export function findExcursions({ binCount, powerDb, baselineDb, peakDb }, thresholdDb) {
+  const anomalyDb = baselineDb + thresholdDb - LEVEL_EPSILON_DB
+  const binIndices = []
+  if (peakDb < anomalyDb) return binIndices
   for (let index = 0; index < binCount; index++) {
     if (powerDb[index] < anomalyDb) continue
-    const lowerMHz = startMHz + index * stepMHz - halfWidthMHz
+    const firstIndex = index
     while (index + 1 < binCount && powerDb[index + 1] >= anomalyDb) index++
-    edgesMHz.push(lowerMHz, startMHz + index * stepMHz + halfWidthMHz)
+    binIndices.push(firstIndex, index)
   }
-  return edgesMHz
+  return binIndices
+}
+
+/** The result of findExcursions as `[lowerMHz, upperMHz, …]`. */
+export function getExcursionEdges({ startMHz, stepMHz }, binIndices) {
+  const halfWidthBins = 0.5 - EDGE_INSET_BINS
+  return binIndices.map(
+    (binIndex, index) =>
+      startMHz + (binIndex + (index % 2 === 0 ? -halfWidthBins : halfWidthBins)) * stepMHz
+  )
 }
 
 /** The number of excursions in `edgesMHz` that overlap none in `previousEdgesMHz`. */

@@ -1,10 +1,5 @@
 import { addCoveredRange } from './coveredRanges.js'
-import {
-  countNewExcursions,
-  findExcursionEdges,
-  getAnomalyLevel,
-  replaceExcursions,
-} from './excursions.js'
+import { countNewExcursions, getExcursionEdges, replaceExcursions } from './excursions.js'
 import { roundFrequency } from './grid.js'
 
 /** Keeps a session's peak, anomaly count and covered ranges, continuing from its stored values. */
@@ -12,13 +7,13 @@ export function createFrameCounters(session, storedExcursionEdgesMHz = []) {
   let { peakMHz, peakDb, anomalyCount, coveredRanges } = session
   let excursionEdgesMHz = storedExcursionEdgesMHz
 
-  function addFrame(frame) {
+  /** `excursions` is the result of findExcursions for `frame`. */
+  function addFrame(frame, excursions) {
     if (peakDb === null || frame.peakDb > peakDb) {
       peakMHz = roundFrequency(frame.peakMHz)
       peakDb = frame.peakDb
     }
-    const anomalyDb = getAnomalyLevel(frame.baselineDb, session.anomalyThresholdDb)
-    const edgesMHz = frame.peakDb < anomalyDb ? [] : findExcursionEdges(frame, anomalyDb)
+    const edgesMHz = getExcursionEdges(frame, excursions)
     anomalyCount += countNewExcursions(edgesMHz, excursionEdgesMHz)
     excursionEdgesMHz = replaceExcursions(excursionEdgesMHz, frame, edgesMHz)
     coveredRanges = addCoveredRange(coveredRanges, frame, session)
@@ -27,6 +22,6 @@ export function createFrameCounters(session, storedExcursionEdgesMHz = []) {
   return {
     addFrame,
     getCounters: () => ({ peakMHz, peakDb, anomalyCount, coveredRanges }),
-    getExcursionEdges: () => excursionEdgesMHz,
+    getActiveExcursionEdges: () => excursionEdgesMHz,
   }
 }

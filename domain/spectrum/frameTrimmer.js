@@ -1,30 +1,10 @@
-import { convertPowerToDb, LOG_POWER_PER_DB } from './decibels.js'
+import { convertPowerToDb } from './decibels.js'
 import { findBinRange, getBinFrequency, sliceGrid } from './grid.js'
-import { computeMedianInPlace } from './statistics.js'
+import { measureLevels } from './measureLevels.js'
 
 /** The grid of a parsed frame. */
 export function getFrameGrid({ startMHz, stepMHz, powerDb }) {
   return { startMHz, stepMHz, binCount: powerDb.length }
-}
-
-function copyLevels(sourceDb, fromIndex, powerDb, linearPower) {
-  const { exp } = Math
-  const logPowerPerDb = LOG_POWER_PER_DB
-  let totalPower = 0
-  let peakDb = -Infinity
-  let peakIndex = 0
-  for (let index = 0, binCount = powerDb.length; index < binCount; index++) {
-    const levelDb = sourceDb[fromIndex + index]
-    const power = exp(levelDb * logPowerPerDb)
-    powerDb[index] = levelDb
-    linearPower[index] = power
-    totalPower += power
-    if (levelDb > peakDb) {
-      peakDb = levelDb
-      peakIndex = index
-    }
-  }
-  return { totalPower, peakDb, peakIndex }
 }
 
 /**
@@ -40,19 +20,17 @@ export function createFrameTrimmer(span) {
     const { fromIndex, toIndex } = findBinRange(frameGrid, span)
     if (fromIndex === toIndex) return null
 
-    const { startMHz, stepMHz, binCount } = sliceGrid(frameGrid, fromIndex, toIndex)
-    if (buffer.length < 3 * binCount) buffer = new Float64Array(3 * binCount)
-    const powerDb = buffer.subarray(0, binCount)
-    const linearPower = buffer.subarray(binCount, 2 * binCount)
-    const medianWorkspace = buffer.subarray(2 * binCount, 3 * binCount)
-
-    const { totalPower, peakDb, peakIndex } = copyLevels(
-      frame.powerDb,
-      fromIndex,
-      powerDb,
-      linearPower
+    if (buffer.length < 3 * frameGrid.binCount) buffer = new Float64Array(3 * frameGrid.binCount)
+    buffer.set(frame.powerDb)
+    const [powerDb, linearPower, workspace] = [0, 1, 2].map((partIndex) =>
+      buffer.subarray(
+        partIndex * frameGrid.binCount + fromIndex,
+        partIndex * frameGrid.binCount + toIndex
+      )
     )
-    medianWorkspace.set(powerDb)
+
+    const { totalPower, peakIndex, medianDb } = measureLevels(powerDb, linearPower, workspace)
+    const { startMHz, stepMHz, binCount } = sliceGrid(frameGrid, fromIndex, toIndex)
     return {
       startMHz,
       stepMHz,
@@ -61,9 +39,9 @@ export function createFrameTrimmer(span) {
       linearPower,
       totalPower,
       signalDb: convertPowerToDb(totalPower / binCount),
-      baselineDb: computeMedianInPlace(medianWorkspace),
+      baselineDb: medianDb,
       peakMHz: getBinFrequency(frameGrid, fromIndex + peakIndex),
-      peakDb,
+      peakDb: powerDb[peakIndex],
     }
   }
 }

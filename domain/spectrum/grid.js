@@ -1,7 +1,7 @@
 // A grid is `{ startMHz, stepMHz, binCount }`, with `startMHz` the centre of bin 0.
 
 // Keeps a bin centred exactly on a range limit on the intended side despite rounding.
-const BIN_EPSILON = 1e-6
+const EPSILON_MHZ = 1e-9
 
 // Receivers round startMHz and stepMHz differently from frame to frame and from run to run.
 const GRID_TOLERANCE_BINS = 0.25
@@ -47,8 +47,8 @@ export function isSameGrid(first, second) {
 /** Indices `[fromIndex, toIndex)` of the bins centred from `minMHz` to `maxMHz` inclusive. */
 export function findBinRange({ startMHz, stepMHz, binCount }, { minMHz, maxMHz }) {
   const clampIndex = (index) => Math.min(binCount, Math.max(0, index))
-  const fromIndex = clampIndex(Math.ceil((minMHz - startMHz) / stepMHz - BIN_EPSILON))
-  const toIndex = clampIndex(Math.floor((maxMHz - startMHz) / stepMHz + BIN_EPSILON) + 1)
+  const fromIndex = clampIndex(Math.ceil((minMHz - EPSILON_MHZ - startMHz) / stepMHz))
+  const toIndex = clampIndex(Math.floor((maxMHz + EPSILON_MHZ - startMHz) / stepMHz) + 1)
   return { fromIndex, toIndex: Math.max(fromIndex, toIndex) }
 }
 

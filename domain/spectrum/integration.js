@@ -1,5 +1,5 @@
 // An integration is the accumulated power on one grid:
-// `{ startMHz, stepMHz, binCount, frameCount, powerSums, peakDb, isBlended }`.
+// `{ startMHz, stepMHz, binCount, frameCount, powerSums, peakPowers, isBlended }`.
 // `powerSums[i] / frameCount` is the mean linear power, and NaN in both arrays marks a gap.
 // `isBlended` means that the passbands of different tunings were averaged in it, which leaves steps
 // that a line search would take for signal.
@@ -14,17 +14,18 @@ export function createIntegration({ startMHz, stepMHz, binCount }) {
     binCount,
     frameCount: 0,
     powerSums: new Float64Array(binCount),
-    peakDb: new Float32Array(binCount).fill(-Infinity),
+    peakPowers: new Float64Array(binCount),
     isBlended: false,
   }
 }
 
 /** Adds a trimmed frame on the same grid. */
-export function addFrameToIntegration(integration, { powerDb, linearPower, binCount }) {
-  const { powerSums, peakDb } = integration
+export function addFrameToIntegration(integration, { linearPower, binCount }) {
+  const { powerSums, peakPowers } = integration
   for (let index = 0; index < binCount; index++) {
-    powerSums[index] += linearPower[index]
-    if (powerDb[index] > peakDb[index]) peakDb[index] = powerDb[index]
+    const power = linearPower[index]
+    powerSums[index] += power
+    if (power > peakPowers[index]) peakPowers[index] = power
   }
   integration.frameCount += 1
 }
@@ -35,22 +36,26 @@ export function sliceIntegration(integration, fromIndex, toIndex) {
     ...integration,
     ...sliceGrid(integration, fromIndex, toIndex),
     powerSums: integration.powerSums.subarray(fromIndex, toIndex),
-    peakDb: integration.peakDb.subarray(fromIndex, toIndex),
+    peakPowers: integration.peakPowers.subarray(fromIndex, toIndex),
   }
 }
 
-export function computeAverageSegment({ startMHz, stepMHz, binCount, frameCount, powerSums }) {
+function convertToSegment({ startMHz, stepMHz, binCount }, powers, divisor) {
   const { log } = Math
   const dbPerLogPower = 1 / LOG_POWER_PER_DB
   const powerDb = new Float32Array(binCount)
   for (let index = 0; index < binCount; index++) {
-    powerDb[index] = log(powerSums[index] / frameCount) * dbPerLogPower
+    powerDb[index] = log(powers[index] / divisor) * dbPerLogPower
   }
   return { startMHz, stepMHz, powerDb }
 }
 
-export function getPeakHoldSegment({ startMHz, stepMHz, peakDb }) {
-  return { startMHz, stepMHz, powerDb: peakDb }
+export function computeAverageSegment(integration) {
+  return convertToSegment(integration, integration.powerSums, integration.frameCount)
+}
+
+export function computePeakHoldSegment(integration) {
+  return convertToSegment(integration, integration.peakPowers, 1)
 }
 
 /** Each target bin takes the source bins centred in it, or else the one that contains its centre. */
@@ -58,11 +63,11 @@ function addResampledSource(source, target, frameCounts) {
   const { ceil, floor, max, min, round } = Math
   const {
     powerSums: sourceSums,
-    peakDb: sourcePeakDb,
+    peakPowers: sourcePeaks,
     binCount: sourceBinCount,
     frameCount,
   } = source
-  const { powerSums, peakDb } = target
+  const { powerSums, peakPowers } = target
   const locateInTarget = (frequencyMHz) => (frequencyMHz - target.startMHz) / target.stepMHz
   const marginMHz = max(0, (target.stepMHz - source.stepMHz) / 2)
   const firstIndex = max(0, ceil(locateInTarget(getLowerEdge(source) - marginMHz)))
@@ -90,7 +95,7 @@ function addResampledSource(source, target, frameCounts) {
       if (!(sourceSum > 0)) continue
       powerSum += sourceSum
       coveredCount++
-      if (sourcePeakDb[sourceIndex] > peakDb[index]) peakDb[index] = sourcePeakDb[sourceIndex]
+      if (sourcePeaks[sourceIndex] > peakPowers[index]) peakPowers[index] = sourcePeaks[sourceIndex]
     }
     if (coveredCount === 0) continue
     powerSums[index] += powerSum / coveredCount
@@ -107,14 +112,14 @@ export function resampleIntegrations(sources, grid) {
   const frameCounts = new Float64Array(grid.binCount)
   for (const source of sources) addResampledSource(source, target, frameCounts)
 
-  const { powerSums, peakDb, binCount } = target
+  const { powerSums, peakPowers, binCount } = target
   let frameCount = 1
   for (let index = 0; index < binCount; index++) {
     if (frameCounts[index] > frameCount) frameCount = frameCounts[index]
   }
   for (let index = 0; index < binCount; index++) {
     powerSums[index] *= frameCount / frameCounts[index]
-    if (frameCounts[index] === 0) peakDb[index] = NaN
+    if (frameCounts[index] === 0) peakPowers[index] = NaN
   }
   return { ...target, frameCount, isBlended: sources.some((source) => source.isBlended) }
 }

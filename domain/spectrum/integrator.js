@@ -6,8 +6,8 @@ import { countBins, isSameGrid } from './grid.js'
 import {
   addFrameToIntegration,
   computeAverageSegment,
+  computePeakHoldSegment,
   createIntegration,
-  getPeakHoldSegment,
 } from './integration.js'
 import { limitResolution } from './limitResolution.js'
 import { mergeIntegrations } from './mergeIntegrations.js'
@@ -62,7 +62,7 @@ export function createIntegrator({ integrations = [], integrationSeconds = 0 } =
     getTunings: () => tunings,
     getIntegrationSeconds: () => integrationMs / 1000,
     getAverage: () => (cache.average ??= getMerged().map(computeAverageSegment)),
-    getPeakHold: () => (cache.peakHold ??= getMerged().map(getPeakHoldSegment)),
+    getPeakHold: () => (cache.peakHold ??= getMerged().map(computePeakHoldSegment)),
     /** The merged integrations, including every frame added so far. */
     getCurrentMerged() {
       refresh()

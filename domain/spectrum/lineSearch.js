@@ -4,7 +4,7 @@
 import { detectHydrogenLine } from './detection/hydrogenLine.js'
 import { getLowerEdge, getUpperEdge } from './grid.js'
 import { computeAverageSegment } from './integration.js'
-import { HYDROGEN_LINE } from './lineTable.js'
+import { HYDROGEN_LINE, LINE_WINDOW_MHZ } from './lineTable.js'
 
 const MAX_TUNING_ATTEMPT_COUNT = 3
 
@@ -14,10 +14,13 @@ const HOP_RANGE_MHZ = 3
 // Part of the bandwidth by which the edges of two passbands may differ.
 const PASSBAND_TOLERANCE = 0.02
 
+/** A negative `distanceMHz` requires `grid` to extend that far on both sides of H I. */
 function isNearHydrogen(grid, distanceMHz) {
   const { restMHz } = HYDROGEN_LINE
   return getLowerEdge(grid) < restMHz + distanceMHz && getUpperEdge(grid) > restMHz - distanceMHz
 }
+
+const coversLineWindow = (grid) => isNearHydrogen(grid, -LINE_WINDOW_MHZ)
 
 /** Lists of integrations to try in turn: single tunings, then the adjacent hops of a sweep. */
 function listSearchInputs(integrator) {
@@ -41,9 +44,9 @@ function sharesPassband(reference, integration) {
   )
 }
 
-/** The result of detectHydrogenLine on the first input that it can search. */
+/** The result of detectHydrogenLine on the first input that gives a conclusive one. */
 export function searchHydrogenLine(integrator, { reference, referenceSpectrum, masks }) {
-  let firstResult = null
+  let bestResult = null
   for (const integrations of listSearchInputs(integrator)) {
     const average = integrations.map(computeAverageSegment)
     // Dividing by another tuning's passband adds ripple instead of removing it.
@@ -54,8 +57,10 @@ export function searchHydrogenLine(integrator, { reference, referenceSpectrum, m
       reference: isReferenceValid ? referenceSpectrum : null,
       masks,
     })
-    if (result.status === 'found' || result.status === 'none') return result
-    firstResult ??= result
+    if (result.status === 'found') return result
+    // A tuning that ends inside the window can miss a line that another one shows.
+    if (result.status === 'none' && integrations.some(coversLineWindow)) return result
+    if (result.status === 'none' || !bestResult) bestResult = result
   }
-  return firstResult
+  return bestResult
 }

@@ -7,20 +7,27 @@ function extendColumn({ minDb, maxDb }, columnIndex, lowDb, highDb) {
 
 /** Bins at most one column wide: each column takes the extremes of the bins centred in it. */
 function reduceNarrowBins(powerDb, firstEdgeBin, binsPerColumn, fromColumn, toColumn, columns) {
-  const { ceil } = Math
+  const { minDb, maxDb } = columns
   const binCount = powerDb.length
-  let binIndex = Math.max(0, ceil(firstEdgeBin + fromColumn * binsPerColumn))
+  let binIndex = Math.max(0, Math.ceil(firstEdgeBin + fromColumn * binsPerColumn))
   for (let columnIndex = fromColumn; columnIndex < toColumn; columnIndex++) {
-    let endBinIndex = ceil(firstEdgeBin + (columnIndex + 1) * binsPerColumn)
-    if (endBinIndex > binCount) endBinIndex = binCount
+    let endPosition = firstEdgeBin + (columnIndex + 1) * binsPerColumn
+    if (endPosition > binCount) endPosition = binCount
     let lowDb = Infinity
     let highDb = -Infinity
-    for (; binIndex < endBinIndex; binIndex++) {
+    for (; binIndex < endPosition; binIndex++) {
       const levelDb = powerDb[binIndex]
       if (levelDb < lowDb) lowDb = levelDb
       if (levelDb > highDb) highDb = levelDb
     }
-    if (lowDb <= highDb) extendColumn(columns, columnIndex, lowDb, highDb)
+    if (lowDb > highDb) continue
+    // Only the first column can already hold bins, from the segment below.
+    if (columnIndex === fromColumn) {
+      extendColumn(columns, columnIndex, lowDb, highDb)
+    } else {
+      minDb[columnIndex] = lowDb
+      maxDb[columnIndex] = highDb
+    }
   }
 }
 

@@ -3,6 +3,7 @@
 
 import { createBurstCollector } from './burstEvents.js'
 import { addThresholdHit, updateIntegratedCandidate } from './candidates.js'
+import { findExcursions } from './excursions.js'
 import { createFrameCounters } from './frameCounters.js'
 import { createFrameMonitor } from './frameMonitor.js'
 import { getEnclosingRange } from './grid.js'
@@ -19,7 +20,7 @@ import {
   restoreHistory,
   restoreIntegrations,
 } from './storedSpectra.js'
-import { findHydroxylHit, findThresholdHit } from './thresholdHit.js'
+import { createHydroxylFinder, findThresholdHit } from './thresholdHit.js'
 
 const LINE_SEARCH_INTERVAL_MS = 5000
 
@@ -34,6 +35,7 @@ export function createRecorder({
   const counters = createFrameCounters(session, spectra?.excursionEdgesMHz)
   const integrator = createIntegrator(spectra ? restoreIntegrations(spectra) : {})
   const history = createSignalHistory(session, spectra && restoreHistory(spectra))
+  const findHydroxylHit = createHydroxylFinder(session.anomalyThresholdDb)
   const bursts = createBurstCollector(session, initialMasks)
 
   let masks = initialMasks
@@ -64,12 +66,9 @@ export function createRecorder({
 
   function recordMeasurement(measurement) {
     const { frame, timeMs, durationMs } = measurement
-    counters.addFrame(frame)
-    addHit(
-      HYDROGEN_LINE,
-      findThresholdHit(frame, HYDROGEN_LINE, session.anomalyThresholdDb),
-      timeMs
-    )
+    const excursions = findExcursions(frame, session.anomalyThresholdDb)
+    counters.addFrame(frame, excursions)
+    addHit(HYDROGEN_LINE, findThresholdHit(frame, excursions, HYDROGEN_LINE), timeMs)
     integrator.addFrame(frame, durationMs)
     history.addMeasurement(measurement, monitor.liveSpectrum.getMeanPower())
     bursts?.addFrame(frame, timeMs)
@@ -81,7 +80,7 @@ export function createRecorder({
     followClock(timeMs)
     const measurement = monitor.measureFrame(parsedFrame, timeMs)
     if (!isRecording || (measurement?.previousMs ?? timeMs) < excludedUntilMs) return measurement
-    addHit(HYDROXYL_LINE, findHydroxylHit(parsedFrame, session.anomalyThresholdDb), timeMs)
+    addHit(HYDROXYL_LINE, findHydroxylHit(parsedFrame), timeMs)
     if (measurement) recordMeasurement(measurement)
     return measurement
   }
@@ -184,7 +183,7 @@ export function createRecorder({
         integrator,
         history,
         reference,
-        excursionEdgesMHz: counters.getExcursionEdges(),
+        excursionEdgesMHz: counters.getActiveExcursionEdges(),
       }),
   }
 }

@@ -27,13 +27,20 @@ export function selectRank(values, count, rank) {
   return values[rank]
 }
 
+/** Mean of the values at two equal or adjacent ranks. Reorders the first `count` values. No NaN. */
+export function averageRanks(values, count, lowerRank, upperRank) {
+  const upperValue = selectRank(values, count, upperRank)
+  if (lowerRank === upperRank) return upperValue
+  let lowerValue = values[0]
+  for (let index = 1; index < upperRank; index++) {
+    if (values[index] > lowerValue) lowerValue = values[index]
+  }
+  return (lowerValue + upperValue) / 2
+}
+
 /** Median of the first `count` values, which it reorders. NaN when `count` is 0. No NaN. */
 export function computeMedianInPlace(values, count = values.length) {
-  if (count === 0) return NaN
-  const upperRank = count >> 1
-  const upperValue = selectRank(values, count, upperRank)
-  if (count % 2 === 1) return upperValue
-  return (selectRank(values, upperRank, upperRank - 1) + upperValue) / 2
+  return count === 0 ? NaN : averageRanks(values, count, (count - 1) >> 1, count >> 1)
 }
 
 function copyNumbers(values) {

@@ -3,7 +3,7 @@
 
 import { convertDbToPower } from './decibels.js'
 import { roundFrequency } from './grid.js'
-import { computeAverageSegment } from './integration.js'
+import { computeAverageSegment, computePeakHoldSegment } from './integration.js'
 import {
   decodeFloatLevels,
   decodeQuantizedLevels,
@@ -26,16 +26,12 @@ export function runAllSteps(steps) {
   return step.value
 }
 
-/** `getLevels(integration)` must return a Float32Array that later frames do not change. */
-function copySegments(integrations, getLevels) {
+function copySegments(integrations, computeSegment) {
   return integrations.map((integration) => {
-    const { startMHz, stepMHz, binCount, frameCount, isBlended } = integration
-    return { startMHz, stepMHz, binCount, frameCount, isBlended, powerDb: getLevels(integration) }
+    const { binCount, frameCount, isBlended } = integration
+    return { binCount, frameCount, isBlended, ...computeSegment(integration) }
   })
 }
-
-const copyAverage = (integrations) =>
-  copySegments(integrations, (integration) => computeAverageSegment(integration).powerDb)
 
 function* encodeSegments(segments) {
   const storedSegments = []
@@ -47,7 +43,9 @@ function* encodeSegments(segments) {
 
 /** The stored form of the average of merged `integrations`. */
 export function encodeAverage(integrations) {
-  return runAllSteps(encodeSegments(copyAverage(limitResolution(integrations))))
+  return runAllSteps(
+    encodeSegments(copySegments(limitResolution(integrations), computeAverageSegment))
+  )
 }
 
 /** The Spectrum of stored segments, or null when there is none. */
@@ -78,8 +76,8 @@ function* encodeWaterfall({ columnEdgesMHz, startMs, rowDurationMs }, rowLevels)
 export function* encodeSpectra({ integrator, history, reference, excursionEdgesMHz }) {
   const integrationSeconds = integrator.getIntegrationSeconds()
   const integrations = limitResolution(integrator.getCurrentMerged())
-  const average = copyAverage(integrations)
-  const peakHold = copySegments(integrations, ({ peakDb }) => peakDb.slice())
+  const average = copySegments(integrations, computeAverageSegment)
+  const peakHold = copySegments(integrations, computePeakHoldSegment)
   yield
 
   history.publishRows()
@@ -104,15 +102,16 @@ export function* encodeSpectra({ integrator, history, reference, excursionEdgesM
   }
 }
 
+function decodePowers(text, factor) {
+  return Float64Array.from(decodeFloatLevels(text), (levelDb) => convertDbToPower(levelDb) * factor)
+}
+
 /** The options of createIntegrator that continue stored `spectra`. */
 export function restoreIntegrations({ average, peakHold, integrationSeconds }) {
   const integrations = average.map(({ powerDb, ...segment }, index) => ({
     ...segment,
-    powerSums: Float64Array.from(
-      decodeFloatLevels(powerDb),
-      (levelDb) => convertDbToPower(levelDb) * segment.frameCount
-    ),
-    peakDb: decodeFloatLevels(peakHold[index].powerDb),
+    powerSums: decodePowers(powerDb, segment.frameCount),
+    peakPowers: decodePowers(peakHold[index].powerDb, 1),
   }))
   return { integrations, integrationSeconds }
 }

@@ -62,13 +62,13 @@ export function reduceToColumns(frame, edgesMHz, powers) {
 
   let binIndex = max(0, ceil((edgesMHz[fromColumn] - startMHz) / stepMHz))
   for (let column = fromColumn; column < toColumn; column++) {
-    let endIndex = ceil((edgesMHz[column + 1] - startMHz) / stepMHz)
-    if (endIndex > binCount) endIndex = binCount
-    if (binIndex < endIndex) {
-      const columnBinCount = endIndex - binIndex
+    let endPosition = (edgesMHz[column + 1] - startMHz) / stepMHz
+    if (endPosition > binCount) endPosition = binCount
+    if (binIndex < endPosition) {
+      const firstIndex = binIndex
       let powerSum = 0
-      for (; binIndex < endIndex; binIndex++) powerSum += linearPower[binIndex]
-      powers[column] = powerSum / columnBinCount
+      for (; binIndex < endPosition; binIndex++) powerSum += linearPower[binIndex]
+      powers[column] = powerSum / (binIndex - firstIndex)
     } else {
       const centerMHz = (edgesMHz[column] + edgesMHz[column + 1]) / 2
       powers[column] =
