@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { AppText } from '../../components/AppText.js'
@@ -9,6 +10,8 @@ import { useRecordingStore, useStores } from '../../hooks/useStores.js'
 import { CaptureProgress } from './CaptureProgress.js'
 import { ReferenceNotices } from './ReferenceNotices.js'
 import { ReferenceSteps } from './ReferenceSteps.js'
+
+const DOUBLE_TAP_GUARD_MS = 600
 
 function Overview() {
   const { t } = useTranslation('reference')
@@ -38,6 +41,24 @@ function StepGuide({ step }) {
   )
 }
 
+/** It appears where Finish now was, so it starts disabled: a double tap must not record the ground. */
+function BackOnTargetButton({ onPress }) {
+  const { t } = useTranslation('reference')
+  const [isDisabled, setIsDisabled] = useState(true)
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDisabled(false), DOUBLE_TAP_GUARD_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  return (
+    <Button
+      label={t('returning.action')}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      className="flex-1"
+    />
+  )
+}
+
 function StepButtons({ step, onEnd }) {
   const { t } = useTranslation('reference')
   const actions = useStores().recordingStore.getState()
@@ -48,6 +69,8 @@ function StepButtons({ step, onEnd }) {
     return <Button label={label} onPress={actions.beginReference} className="flex-1" />
   }
 
+  if (step === 'returning') return <BackOnTargetButton onPress={onEnd} />
+
   const { onCancel, ...buttonProps } = {
     aiming: { onCancel: onEnd, onPress: actions.startReferenceCapture },
     capturing: {
@@ -55,18 +78,15 @@ function StepButtons({ step, onEnd }) {
       onPress: actions.finishReferenceCapture,
       isDisabled: !hasFrames,
     },
-    returning: { onPress: onEnd },
   }[step]
   return (
     <>
-      {onCancel && (
-        <Button
-          variant="secondary"
-          label={t('common:cancel')}
-          onPress={onCancel}
-          className="flex-1"
-        />
-      )}
+      <Button
+        variant="secondary"
+        label={t('common:cancel')}
+        onPress={onCancel}
+        className="flex-1"
+      />
       <Button label={t(`${step}.action`)} className="flex-1" {...buttonProps} />
     </>
   )

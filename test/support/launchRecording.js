@@ -80,8 +80,10 @@ async function launchStores(fileSystem, serviceOverrides) {
     /** Kills the app with no chance to save, waits `downtimeMs`, and launches it on the same files. */
     relaunch(downtimeMs = 0) {
       const survivingFileSystem = fileSystem.relaunch()
+      // Clearing the timers also resets the fake clock.
+      const relaunchMs = Date.now() + downtimeMs
       jest.clearAllTimers()
-      shiftClock(downtimeMs)
+      jest.setSystemTime(relaunchMs)
       return launchStores(survivingFileSystem, serviceOverrides)
     },
   }
