@@ -115,6 +115,9 @@ export const candidateSchema = v.object({
   observedMHz: finiteNumberSchema,
   strengthDb: finiteNumberSchema,
   widthKHz: createNullableSchema(finiteNumberSchema),
+  // The half-power edges of an integrated line.
+  minMHz: v.optional(finiteNumberSchema),
+  maxMHz: v.optional(finiteNumberSchema),
   significanceSigma: createNullableSchema(finiteNumberSchema),
   firstUT: timestampSchema,
   lastUT: timestampSchema,

@@ -6,6 +6,8 @@ import { roundFrequency } from './grid.js'
 
 const PRESET_KINDS_WITH_BURSTS = ['solar', 'planetary']
 
+export const isBurstSession = ({ presetKind }) => PRESET_KINDS_WITH_BURSTS.includes(presetKind)
+
 // The label is left out, so that an update does not replace the one that the observer gave.
 function createEventFields(burst, id, sessionId) {
   return {
@@ -23,7 +25,7 @@ function createEventFields(burst, id, sessionId) {
 
 /** Runs the burst detector and collects its changes. Returns null for a session without bursts. */
 export function createBurstCollector(session, masks) {
-  if (!PRESET_KINDS_WITH_BURSTS.includes(session.presetKind)) return null
+  if (!isBurstSession(session)) return null
   const detector = createBurstDetector({ minMHz: session.minMHz, maxMHz: session.maxMHz, masks })
   const eventIdByBurstId = new Map()
   const changeByEventId = new Map()

@@ -59,6 +59,8 @@ export function updateIntegratedCandidate(candidates, { session, detectedLine, t
   const measurement = {
     observedMHz: roundFrequency(detectedLine.observedMHz),
     strengthDb: roundLevel(detectedLine.strengthDb),
+    minMHz: roundFrequency(detectedLine.minMHz),
+    maxMHz: roundFrequency(detectedLine.maxMHz),
     widthKHz: detectedLine.widthKHz,
     significanceSigma: detectedLine.significanceSigma,
   }
