@@ -44,7 +44,7 @@ function SheetSurface({ title, onClose, isDismissable, footer, children }) {
  * A bottom sheet whose content scrolls above `footer`, a row of buttons.
  *
  * A Portal passes props on one render late, which moves the caret of a controlled text field. Keep
- * a field's text in a component inside the sheet, or give the field a `defaultValue`.
+ * a field's text in a component inside the sheet.
  */
 export function Sheet({ isVisible, onClose, isDismissable = true, ...surfaceProps }) {
   const { t } = useTranslation()

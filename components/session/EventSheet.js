@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useJournalStore } from '../../hooks/useStores.js'
@@ -7,13 +8,34 @@ import { Field } from '../Field.js'
 import { Sheet } from '../Sheet.js'
 import { describeEvent } from './describeEvent.js'
 
+function LabelField({ event, ...fieldProps }) {
+  const { t } = useTranslation('sessionDetail')
+  const saveEvent = useJournalStore((state) => state.saveEvent)
+  const [label, setLabel] = useState(event.label)
+
+  function saveLabel(text) {
+    setLabel(text)
+    saveEvent(event.sessionId, { id: event.id, label: text })
+  }
+
+  return (
+    <Field
+      label={t('event.label')}
+      placeholder={t('event.labelPlaceholder')}
+      value={label}
+      onChangeText={saveLabel}
+      returnKeyType="done"
+      {...fieldProps}
+    />
+  )
+}
+
 /** Labels or deletes a stored event. Every keystroke is saved, so closing it loses nothing. */
 export function EventSheet({ sessionId, eventId, title, hasAutoFocus = false, onClose }) {
   const { t } = useTranslation('sessionDetail')
   const event = useJournalStore((state) =>
     state.entries[sessionId]?.events.find(({ id }) => id === eventId)
   )
-  const saveEvent = useJournalStore((state) => state.saveEvent)
   const deleteEvent = useJournalStore((state) => state.deleteEvent)
   if (!event) return null
 
@@ -37,15 +59,7 @@ export function EventSheet({ sessionId, eventId, title, hasAutoFocus = false, on
       <AppText variant="small" color="secondary">
         {describeEvent(t, event).detail}
       </AppText>
-      <Field
-        label={t('event.label')}
-        placeholder={t('event.labelPlaceholder')}
-        defaultValue={event.label}
-        autoFocus={hasAutoFocus}
-        onChangeText={(label) => saveEvent(sessionId, { id: eventId, label })}
-        onSubmitEditing={onClose}
-        returnKeyType="done"
-      />
+      <LabelField event={event} autoFocus={hasAutoFocus} onSubmitEditing={onClose} />
     </Sheet>
   )
 }

@@ -1,8 +1,7 @@
-import { useCallback, useEffect, useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { ConfirmSheet } from '../../components/ConfirmSheet.js'
 import { Screen } from '../../components/Screen.js'
 import { EventSheet } from '../../components/session/EventSheet.js'
 import { NotesEditor } from '../../components/session/NotesEditor.js'
@@ -15,6 +14,7 @@ import { LiveHeader } from './LiveHeader.js'
 import { LiveNotices } from './LiveNotices.js'
 import { LiveReadouts } from './LiveReadouts.js'
 import { ReceiverOverlay } from './ReceiverOverlay.js'
+import { StopSheet } from './StopSheet.js'
 
 function LiveSession({ sessionId, status }) {
   const { t } = useTranslation('live')
@@ -23,9 +23,21 @@ function LiveSession({ sessionId, status }) {
   const [cursorMHz, setCursorMHz] = useState(null)
   const [markedEventId, setMarkedEventId] = useState(null)
   const [openSheetName, setOpenSheetName] = useState(null)
+  const isMarkingRef = useRef(false)
   const openNotes = useCallback(() => setOpenSheetName('notes'), [])
   const closeSheet = () => setOpenSheetName(null)
   const { pause, resume, markEvent, stop } = recordingStore.getState()
+
+  function markEventOnce() {
+    if (isMarkingRef.current) return
+    isMarkingRef.current = true
+    setMarkedEventId(markEvent(cursorMHz).id)
+  }
+
+  function closeEventSheet() {
+    isMarkingRef.current = false
+    setMarkedEventId(null)
+  }
 
   const controls = (
     <LiveControls
@@ -33,7 +45,7 @@ function LiveSession({ sessionId, status }) {
       isVertical={isLandscape}
       onPause={pause}
       onResume={resume}
-      onMarkEvent={() => setMarkedEventId(markEvent(cursorMHz).id)}
+      onMarkEvent={markEventOnce}
       onStop={() => setOpenSheetName('stop')}
     />
   )
@@ -65,21 +77,12 @@ function LiveSession({ sessionId, status }) {
         eventId={markedEventId}
         title={t('eventMarked')}
         hasAutoFocus
-        onClose={() => setMarkedEventId(null)}
+        onClose={closeEventSheet}
       />
       <Sheet isVisible={openSheetName === 'notes'} title={t('notes')} onClose={closeSheet}>
         <NotesEditor sessionId={sessionId} />
       </Sheet>
-      <ConfirmSheet
-        isVisible={openSheetName === 'stop'}
-        title={t('confirmStop.title')}
-        message={t('confirmStop.message')}
-        cancelLabel={t('confirmStop.cancel')}
-        confirmLabel={t('confirmStop.confirm')}
-        isDestructive
-        onConfirm={stop}
-        onClose={closeSheet}
-      />
+      <StopSheet isVisible={openSheetName === 'stop'} onStop={stop} onClose={closeSheet} />
     </Screen>
   )
 }

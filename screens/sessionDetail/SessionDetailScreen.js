@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Columns } from '../../components/Columns.js'
@@ -49,13 +49,12 @@ export function SessionDetailScreen({ navigation, route }) {
   const [openSheetName, setOpenSheetName] = useState(null)
   const closeSheet = () => setOpenSheetName(null)
 
-  // A deleted session leaves an empty screen while the stack slides back.
-  if (!summary) return <Screen header={<ScreenHeader title={t('title')} />} />
+  const isDeleted = summary === undefined
+  useEffect(() => {
+    if (isDeleted) navigation.goBack()
+  }, [isDeleted, navigation])
 
-  function confirmDelete() {
-    navigation.goBack()
-    return deleteSession(sessionId)
-  }
+  if (isDeleted) return <Screen header={<ScreenHeader title={t('title')} />} />
 
   const subtitle = t('subtitle', {
     date: formatDate(summary.startUT),
@@ -110,7 +109,7 @@ export function SessionDetailScreen({ navigation, route }) {
         message={t('confirmDelete.message', { targetName: summary.targetName })}
         confirmLabel={t('common:delete')}
         isDestructive
-        onConfirm={confirmDelete}
+        onConfirm={() => deleteSession(sessionId)}
         onClose={closeSheet}
       />
     </Screen>

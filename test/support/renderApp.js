@@ -54,6 +54,16 @@ export async function press(name) {
   await advanceTime(0)
 }
 
+/** Two presses before React has rendered the effect of the first. */
+export async function pressTwice(name) {
+  const button = screen.getAllByRole('button', { name }).at(-1)
+  await act(async () => {
+    await fireEvent.press(button)
+    await fireEvent.press(button)
+  })
+  await advanceTime(0)
+}
+
 export async function typeText(label, text) {
   await fireEvent.changeText(screen.getByLabelText(label), text)
   await advanceTime(0)
