@@ -77,10 +77,10 @@ function createMatchVerdict(results) {
 
 /** The verdict for a session that overlaps no official event. */
 function createBackgroundVerdict({ xray, missingParts }, interval) {
-  if (missingParts.includes('flares')) return { kind: 'unknown' }
   const samples = selectSamples(xray, interval)
   const peakFlux = findPeakSample(samples)?.flux
   if (peakFlux >= MAX_QUIET_FLUX) return { kind: 'elevated', peakFlux }
+  if (missingParts.includes('flares')) return { kind: 'unknown' }
   const minuteCount = (interval.toMs - interval.fromMs) / MS_PER_MINUTE
   const isFluxCovered = samples.length >= MIN_FLUX_COVERAGE * minuteCount
   return isFluxCovered ? { kind: 'quiet', peakFlux } : { kind: 'noEvents' }

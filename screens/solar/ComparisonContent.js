@@ -36,7 +36,11 @@ export function ComparisonContent({ journalEntry, comparison, isLandscape, onRet
         solarIndices={comparison.solarIndices}
         isPending={isPending && !comparison.missingParts.includes('solarIndices')}
       />
-      <OfficialEventList results={results} isPending={isPending} />
+      <OfficialEventList
+        results={results}
+        missingParts={comparison.missingParts}
+        isPending={isPending}
+      />
       <SourceCredit fetchedAt={comparison.fetchedAt} />
     </>
   )

@@ -10,14 +10,18 @@ import { formatEventDetail, formatEventTitle } from './formatSolarText.js'
 const FLARE_TILE = { icon: 'sunny', color: 'amber' }
 const RADIO_TILE = { icon: 'pulse', color: 'event' }
 
+const isMatch = ({ outcome }) => outcome === 'match'
+
 /** `results` come from assessComparison. `isPending` says that NOAA may still add radio events. */
-export function OfficialEventList({ results, isPending }) {
+export function OfficialEventList({ results, missingParts, isPending }) {
   const { t } = useTranslation('solar')
+  const isListComplete = !missingParts.includes('flares') && !missingParts.includes('radioEvents')
+  const matchesFirst = [...results.filter(isMatch), ...results.filter((result) => !isMatch(result))]
   return (
     <Section title={t('events.title')}>
       <ListCard>
-        {results.map((result) => {
-          const { officialEvent, outcome } = result
+        {matchesFirst.map((result) => {
+          const { officialEvent } = result
           const title = formatEventTitle(t, officialEvent)
           return (
             <Row
@@ -26,11 +30,16 @@ export function OfficialEventList({ results, isPending }) {
               leading={<RowTile {...(officialEvent.kind === 'flare' ? FLARE_TILE : RADIO_TILE)} />}
               title={title}
               subtitle={formatEventDetail(t, result)}
-              trailing={outcome === 'match' && <Badge label={t('events.match')} tone="accent" />}
+              trailing={isMatch(result) && <Badge label={t('events.match')} tone="accent" />}
             />
           )
         })}
-        {results.length === 0 && <Row title={t('events.none')} titleColor="secondary" />}
+        {results.length === 0 && (
+          <Row
+            title={t(isListComplete ? 'events.none' : 'events.notLoaded')}
+            titleColor="secondary"
+          />
+        )}
       </ListCard>
       {isPending && <Notice icon="time-outline" message={t('events.pending')} />}
     </Section>

@@ -14,7 +14,7 @@ import { drawFlux } from './drawFlux.js'
 import { drawObserverLane } from './drawObserverLane.js'
 import { computeTimelineAreas, createTimeScale } from './timelineLayout.js'
 
-const TIME_TICK_SPACING = 64
+const TIME_TICK_SPACING = 52
 
 // Short events are taller and opaque, so they stand out from a long one that they lie on.
 const BAR_STYLES = {

@@ -92,8 +92,9 @@ export default [
   createScene('stale', { startUT: SOON_AFTER_SESSION_UT }, async (app) => {
     await setSolarSource(app, 'error')
     await app.runInApp(({ clock }, ut) => clock.runFrom(Date.parse(ut)), DAYS_AFTER_SESSION_UT)
-    await app.press('Refresh from NOAA')
-    await app.waitForText(/^Saved/)
+    await app.press('Back')
+    await app.navigate('SolarComparison', { sessionId: SOLAR_SESSION_ID })
+    await app.waitForText(/^Saved 2 d/)
   }),
   createScene('flux-expired', {
     startUT: '2026-05-05T09:00:00Z',

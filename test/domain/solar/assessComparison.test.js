@@ -105,6 +105,11 @@ test('a session without a site can match', () => {
 test.each([
   ['quiet', 'low flux and no event', { scenario: 'quiet' }],
   ['elevated', 'class M flux and no event', { flares: [], radioEvents: [] }],
+  [
+    'elevated',
+    'class M flux and no flare list',
+    { flares: [], radioEvents: [], missingParts: ['flares'] },
+  ],
   ['noEvents', 'no flux and no event', { scenario: 'empty' }],
   ['unknown', 'no flare list', { scenario: 'quiet', missingParts: ['flares'] }],
   ['noMatch', 'a flare and no event of the observer', { events: [] }],

@@ -25,7 +25,7 @@ const listContents = ({ xray, flares, radioEvents, solarIndices }) => [
   ...Object.keys(solarIndices).filter((name) => solarIndices[name] !== null),
 ]
 
-test('any sequence of responses leaves everything that one of them held, once', () => {
+test('any sequence of responses leaves everything that one of them held, once', async () => {
   const property = fc.property(scenariosArbitrary, (scenarios) => {
     const expectedContents = new Set(
       scenarios.flatMap((scenario) => listContents(createSolarActivity(WINDOW, scenario)))
@@ -33,13 +33,13 @@ test('any sequence of responses leaves everything that one of them held, once', 
     const contents = listContents(scenarios.reduce(applyScenario, null))
     expect(contents.sort()).toEqual([...expectedContents].sort())
   })
-  fc.assert(property, PROPERTY_OPTIONS)
+  await fc.assert(property, PROPERTY_OPTIONS)
 })
 
-test('any sequence of responses leaves a comparison that its schema reads unchanged', () => {
+test('any sequence of responses leaves a comparison that its schema reads unchanged', async () => {
   const property = fc.property(scenariosArbitrary, (scenarios) => {
     const comparison = scenarios.reduce(applyScenario, null)
     expect(v.parse(comparisonSchema, comparison)).toEqual(comparison)
   })
-  fc.assert(property, PROPERTY_OPTIONS)
+  await fc.assert(property, PROPERTY_OPTIONS)
 })
