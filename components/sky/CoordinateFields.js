@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, View } from 'react-native'
 
-import { COORDINATE_PAIRS } from '../../domain/sky/coordinatePairs.js'
+import { COORDINATE_PAIRS, splitCoordinatePair } from '../../domain/sky/coordinatePairs.js'
 import { Field, FieldError } from '../Field.js'
 
 // Number pads lack ":", "−" and letters. These keyboards show digits first and reach every character.
@@ -58,6 +58,12 @@ export function CoordinateFields({ kind, texts, onChange, isRequiredShown = fals
   const firstError = useAngleError(texts[0], first.parseText, isRequiredShown)
   const secondError = useAngleError(texts[1], second.parseText, isRequiredShown)
 
+  function changeFirstText(text) {
+    // Only a paste is split: splitting at a keystroke would move text away from the caret.
+    const isPasted = Math.abs(text.length - texts[0].length) > 1
+    onChange((isPasted && splitCoordinatePair(kind, text)) || [text, texts[1]])
+  }
+
   const getFieldProps = ({ key }, { message, onFocus, onBlur }) => ({
     ...ANGLE_INPUT_PROPS,
     label: t(`fields.${key}.label`),
@@ -74,7 +80,7 @@ export function CoordinateFields({ kind, texts, onChange, isRequiredShown = fals
         <Field
           {...getFieldProps(first, firstError)}
           value={texts[0]}
-          onChangeText={(text) => onChange([text, texts[1]])}
+          onChangeText={changeFirstText}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => secondFieldRef.current.focus()}

@@ -11,7 +11,7 @@ import { Card } from '../Card.js'
 import { PlotCanvas } from '../plots/PlotCanvas.js'
 import { useTheme } from '../ThemeProvider.js'
 import { describeTrend } from './describeVisibility.js'
-import { COLOR_BY_SERIES_ID, drawSkyNow } from './drawSkyNow.js'
+import { drawSkyNow, SERIES_STYLES } from './drawSkyNow.js'
 import { useDeferredTime } from './useDeferredTime.js'
 
 const PLOT_STYLE = { height: 100 }
@@ -20,27 +20,33 @@ function getSeriesName(t, { id, subject }) {
   return id === 'target' ? subject.name : t(`bodies.${id}`)
 }
 
+const useIsMonochrome = () => useTheme().name === 'night'
+
+function LegendSwatch({ seriesId }) {
+  const { color, legendDashCount } = SERIES_STYLES[seriesId]
+  const style = { backgroundColor: useTheme().colors[color] }
+  const isMonochrome = useIsMonochrome()
+  if (!isMonochrome) return <View className="h-2 w-2 rounded-full" style={style} />
+  return (
+    <View className="w-3.5 flex-row gap-[3px]">
+      {Array.from({ length: legendDashCount }, (_, index) => (
+        <View key={index} className="h-0.5 flex-1" style={style} />
+      ))}
+    </View>
+  )
+}
+
 function LegendItem({ series }) {
   const { t } = useTranslation('sky')
-  const { colors } = useTheme()
   const { id, visibility } = series
   const isBeforeSunrise = id === 'sun' && !visibility.isUp && visibility.riseMs !== null
   return (
-    <View className={`flex-row items-center gap-1 ${id === 'target' ? 'shrink' : ''}`}>
-      <View
-        className="mr-0.5 h-2 w-2 rounded-full"
-        style={{ backgroundColor: colors[COLOR_BY_SERIES_ID[id]] }}
-      />
-      <AppText
-        variant="caption"
-        color="secondary"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
-        className="shrink"
-      >
+    <View className="max-w-full flex-row items-center gap-1">
+      <LegendSwatch seriesId={id} />
+      <AppText variant="caption" color="secondary" numberOfLines={1} className="shrink">
         {getSeriesName(t, series)}
       </AppText>
-      <AppText variant="caption" color="secondary" isTabular maxFontSizeMultiplier={1.15}>
+      <AppText variant="caption" color="secondary">
         {isBeforeSunrise ? describeTrend(t, visibility) : formatDegrees(visibility.altitudeDeg)}
       </AppText>
     </View>
@@ -51,10 +57,15 @@ function AltitudePlot({ site, timeMs }) {
   const { t } = useTranslation('sky')
   const targets = useLibraryStore((state) => state.targets)
   const skyNow = useMemo(() => computeSkyNow(targets, site, timeMs), [targets, site, timeMs])
+  const isMonochrome = useIsMonochrome()
   const draw = useCallback(
     (painter, size) =>
-      drawSkyNow(painter, size, skyNow, { now: t('skyNow.now'), unit: t('skyNow.unit') }),
-    [skyNow, t]
+      drawSkyNow(painter, size, {
+        skyNow,
+        isMonochrome,
+        labels: { now: t('skyNow.now'), unit: t('skyNow.unit') },
+      }),
+    [skyNow, isMonochrome, t]
   )
   const sentences = skyNow.series.map((series) =>
     t('skyNow.seriesSummary', {
@@ -71,7 +82,7 @@ function AltitudePlot({ site, timeMs }) {
         summary={[t('skyNow.summary'), ...sentences].join(' ')}
         style={PLOT_STYLE}
       />
-      <View aria-hidden className="flex-row justify-between gap-2.5">
+      <View aria-hidden className="flex-row flex-wrap justify-between gap-x-1.5 gap-y-1">
         {skyNow.series.map((series) => (
           <LegendItem key={series.id} series={series} />
         ))}

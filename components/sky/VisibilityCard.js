@@ -9,7 +9,7 @@ import { AppText } from '../AppText.js'
 import { Card } from '../Card.js'
 import { Icon } from '../Icon.js'
 import { Readout } from '../Readout.js'
-import { describeBelowHorizon } from './describeVisibility.js'
+import { describeBelowHorizon, describeTrend } from './describeVisibility.js'
 
 // The sky turns 0.06° in this time, less than the last digit shown.
 const REFRESH_INTERVAL_MS = 15_000
@@ -31,7 +31,7 @@ function describePass(t, visibility) {
 export function VisibilityCard({ subject, site, isHorizonWarningShown = true }) {
   const { t } = useTranslation('sky')
   const visibility = computeVisibility(subject, site, useCurrentTime(REFRESH_INTERVAL_MS))
-  const { altitudeDeg, azimuthDeg, isUp, isRising, transitMs, transitAltitudeDeg } = visibility
+  const { altitudeDeg, azimuthDeg, isUp, transitMs, transitAltitudeDeg } = visibility
   const hasWarning = !isUp && isHorizonWarningShown
 
   return (
@@ -42,7 +42,7 @@ export function VisibilityCard({ subject, site, isHorizonWarningShown = true }) 
           className="flex-1"
           label={t('pointing.elevation')}
           value={formatDegrees(altitudeDeg, 1)}
-          caption={t(isRising ? 'trend.rising' : 'trend.setting')}
+          caption={isUp ? describeTrend(t, visibility) : t('trend.notUp')}
         />
         <Readout
           isCompact

@@ -4,9 +4,14 @@ import { formatTime } from '../../domain/journal/formatTime.js'
 import { createTimeTicks } from '../../domain/spectrum/display/ticks.js'
 import { AXIS_ROW_HEIGHT, drawXAxis } from '../plots/axes.js'
 import { drawDot, drawMarkerLine } from '../plots/markers.js'
-import { drawTrace } from '../plots/trace.js'
+import { drawClipped, drawPath } from '../plots/shapes.js'
 
-export const COLOR_BY_SERIES_ID = { target: 'trace', sun: 'amber', jupiter: 'event' }
+// Night vision has one hue, so there a dash pattern tells the curves apart.
+export const SERIES_STYLES = {
+  target: { color: 'trace', monochromeDash: null, legendDashCount: 1 },
+  sun: { color: 'amber', monochromeDash: [7, 3], legendDashCount: 2 },
+  jupiter: { color: 'event', monochromeDash: [2, 3], legendDashCount: 3 },
+}
 
 const DOT_MARGIN = 6
 const TICK_SPACING = 52
@@ -27,8 +32,15 @@ function createTicks(xScale, timeMs, labels) {
   return [nowTick, { ...lastTick, label: `${lastTick.label} ${labels.unit}` }, ...hourTicks]
 }
 
-/** Draws the result of computeSkyNow. `labels` is `{ now, unit }`. */
-export function drawSkyNow(painter, { width, height }, { timeMs, startMs, endMs, series }, labels) {
+function drawCurve(painter, area, points, style) {
+  drawClipped(painter, area, () =>
+    drawPath(painter, (builder) => builder.addPoly(points, false), style)
+  )
+}
+
+/** Draws `skyNow`, the result of computeSkyNow. `labels` is `{ now, unit }`. */
+export function drawSkyNow(painter, { width, height }, { skyNow, labels, isMonochrome }) {
+  const { timeMs, startMs, endMs, series } = skyNow
   const { colors } = painter
   const area = { x: 0, y: 0, width, height: height - AXIS_ROW_HEIGHT }
   const xScale = scaleLinear([startMs, endMs], [0, width])
@@ -39,25 +51,35 @@ export function drawSkyNow(painter, { width, height }, { timeMs, startMs, endMs,
   const groundArea = { ...area, y: horizonY, height: area.height - horizonY }
   const nowX = xScale(timeMs)
 
-  drawMarkerLine(painter, { area, y: horizonY, color: colors.outline, isDashed: false })
+  drawMarkerLine(painter, {
+    area,
+    y: horizonY,
+    color: colors.secondary,
+    opacity: 0.4,
+    isDashed: false,
+  })
   drawMarkerLine(painter, { area, x: nowX, color: colors.secondary, opacity: 0.5 })
   drawXAxis(painter, { area, ticks: createTicks(xScale, timeMs, labels) })
 
   for (const { id, curve } of series) {
-    const trace = {
-      xs: curve.map((sample) => xScale(sample.timeMs)),
-      ys: curve.map((sample) => getY(sample.altitudeDeg)),
-      color: colors[COLOR_BY_SERIES_ID[id]],
-      fillOpacity: 0,
+    const { color, monochromeDash } = SERIES_STYLES[id]
+    const style = {
+      color: colors[color],
+      strokeWidth: 1.5,
+      dash: isMonochrome ? monochromeDash : null,
     }
-    drawTrace(painter, { ...trace, area: groundArea, opacity: BELOW_HORIZON_OPACITY })
-    drawTrace(painter, { ...trace, area: skyArea })
+    const points = curve.map((sample) => ({
+      x: xScale(sample.timeMs),
+      y: getY(sample.altitudeDeg),
+    }))
+    drawCurve(painter, groundArea, points, { ...style, opacity: BELOW_HORIZON_OPACITY })
+    drawCurve(painter, skyArea, points, style)
   }
   for (const { id, visibility } of series) {
     drawDot(painter, {
       x: nowX,
       y: getY(visibility.altitudeDeg),
-      color: colors[COLOR_BY_SERIES_ID[id]],
+      color: colors[SERIES_STYLES[id].color],
       radius: visibility.isUp ? 4.5 : 3,
     })
   }

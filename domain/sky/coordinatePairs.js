@@ -15,6 +15,7 @@ import { formatLatitude, formatLongitude } from './site.js'
 
 // 0.0001° is 11 m on the ground.
 const SITE_DECIMAL_COUNT = 4
+const MAX_PAIR_LENGTH = 100
 
 const formatTrimmedDegrees = (degrees) => formatNumber(degrees, 3).replace(/\.?0+$/, '')
 
@@ -59,4 +60,19 @@ export function parseCoordinatePair(kind, texts, original = null) {
     return [key, isUnchanged ? original[key] : parseText(texts[index]).degrees]
   })
   return entries.every(([, degrees]) => degrees !== undefined) ? Object.fromEntries(entries) : null
+}
+
+/**
+ * Splits a text that holds both angles, as maps and catalogues give them, into the two texts.
+ * Returns null when the text is one valid angle, or unless exactly one split is valid.
+ */
+export function splitCoordinatePair(kind, text) {
+  const [first] = COORDINATE_PAIRS[kind]
+  if (text.length > MAX_PAIR_LENGTH || !first.parseText(text).errorCode) return null
+  const validSplits = [...text.matchAll(/[\s,;·]+/g)]
+    // A comma between two digits is a decimal mark, unless the text has decimal points.
+    .filter(([separator]) => separator !== ',' || text.includes('.'))
+    .map(({ 0: separator, index }) => [text.slice(0, index), text.slice(index + separator.length)])
+    .filter((texts) => parseCoordinatePair(kind, texts))
+  return validSplits.length === 1 ? validSplits[0] : null
 }

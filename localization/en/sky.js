@@ -17,6 +17,7 @@ export default {
     setting: 'setting',
     rises: 'rises {{time}}',
     neverRises: 'never rises',
+    notUp: 'not up',
   },
   skyNow: {
     title: 'Sky now',
@@ -31,9 +32,9 @@ export default {
     elevation: 'Elevation',
     azimuth: 'Azimuth',
     transit: 'Transit',
-    transitElevation: 'peaks at {{elevation}}',
-    currentPass: 'Rose at {{riseTime}} UT, sets at {{setTime}} UT.',
-    nextPass: 'Below the horizon. Rises at {{riseTime}} UT, sets at {{setTime}} UT.',
+    transitElevation: 'at {{elevation}}',
+    currentPass: 'Rose {{riseTime}}, sets {{setTime}} UT.',
+    nextPass: 'Below the horizon. Rises {{riseTime}}, sets {{setTime}} UT.',
     belowHorizon: 'Below the horizon until {{time}} UT.',
     neverRises: 'Stays below the horizon at your site.',
     neverSets: 'Stays above the horizon at your site.',
@@ -77,7 +78,7 @@ export default {
     removeConfirm: 'Remove',
     locationErrors: {
       permissionDenied: {
-        title: 'Feedhorn may not use your location',
+        title: 'Location access is not allowed',
         message: 'Allow it in your phone’s settings, or type your site below.',
       },
       locationOff: {

@@ -3,7 +3,7 @@ export default {
   add: 'Add target',
   saved: 'Saved',
   empty: 'Save targets you observe often.',
-  missingSite: 'Set your site to see which targets are up.',
+  missingSite: 'Set your site to see what is up.',
   observe: 'Observe',
   edit: 'Edit',
   deleteTarget: 'Delete target',

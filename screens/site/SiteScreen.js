@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { AppText } from '../../components/AppText.js'
 import { Button } from '../../components/Button.js'
+import { Columns } from '../../components/Columns.js'
 import { ConfirmSheet } from '../../components/ConfirmSheet.js'
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard.js'
 import { Field } from '../../components/Field.js'
@@ -73,30 +74,40 @@ export function SiteScreen({ navigation }) {
       }
       footer={<Button label={t('site.save')} onPress={submitDraft} />}
     >
-      <AppText variant="small" color="secondary" className="px-1">
-        {t('site.introduction')}
-      </AppText>
-      <LocationButton onLocate={(locatedSite) => setDraft(createDraft(locatedSite))} />
-      <Section title={t('site.coordinates')}>
-        <CoordinateFields
-          kind="geographic"
-          texts={draft.texts}
-          onChange={(texts) => editDraft({ texts })}
-          isRequiredShown={hasTriedSaving}
-        />
-        <Field
-          {...ANGLE_INPUT_PROPS}
-          label={t('site.height')}
-          value={draft.heightText}
-          onChangeText={(heightText) => editDraft({ heightText })}
-          error={heightErrorCode && t(`errors.${heightErrorCode}`)}
-        />
-      </Section>
-      {site && (
-        <Section title={t('site.sunCheck')}>
-          <VisibilityCard subject="sun" site={site} isHorizonWarningShown={false} />
-        </Section>
-      )}
+      <Columns
+        first={
+          <>
+            <AppText variant="small" color="secondary" className="px-1">
+              {t('site.introduction')}
+            </AppText>
+            <LocationButton onLocate={(locatedSite) => setDraft(createDraft(locatedSite))} />
+          </>
+        }
+        second={
+          <>
+            <Section title={t('site.coordinates')}>
+              <CoordinateFields
+                kind="geographic"
+                texts={draft.texts}
+                onChange={(texts) => editDraft({ texts })}
+                isRequiredShown={hasTriedSaving}
+              />
+              <Field
+                {...ANGLE_INPUT_PROPS}
+                label={t('site.height')}
+                value={draft.heightText}
+                onChangeText={(heightText) => editDraft({ heightText })}
+                error={heightErrorCode && t(`errors.${heightErrorCode}`)}
+              />
+            </Section>
+            {site && (
+              <Section title={t('site.sunCheck')}>
+                <VisibilityCard subject="sun" site={site} isHorizonWarningShown={false} />
+              </Section>
+            )}
+          </>
+        }
+      />
       <ConfirmSheet
         isVisible={isRemoving}
         title={t('site.removeTitle')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '../../components/Button.js'
 import { Chip, ChipGroup } from '../../components/Chip.js'
+import { Columns } from '../../components/Columns.js'
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard.js'
 import { Field } from '../../components/Field.js'
 import { Screen } from '../../components/Screen.js'
@@ -53,42 +54,52 @@ export function TargetFormScreen({ navigation, route }) {
       header={<ScreenHeader title={t(target ? 'form.editTitle' : 'form.addTitle')} />}
       footer={<Button label={t('form.save')} onPress={submitDraft} />}
     >
-      <Field
-        label={t('form.name')}
-        value={draft.name}
-        onChangeText={(text) => editDraft({ name: text })}
-        maxLength={MAX_TARGET_NAME_LENGTH}
-        autoCorrect={false}
-        returnKeyType="done"
-        error={hasTriedSaving && name === '' ? t('form.nameRequired') : null}
-      />
-      <Section title={t('form.position')}>
-        <CoordinateFields
-          kind="equatorial"
-          texts={draft.texts}
-          onChange={(texts) => editDraft({ texts })}
-          isRequiredShown={hasTriedSaving}
-        />
-        <PointingSummary subject={position} />
-      </Section>
-      <Section title={t('form.band')}>
-        <ChipGroup>
-          {[{ id: null, name: t('form.noBand') }, ...bands].map((band) => (
-            <Chip
-              key={String(band.id)}
-              label={band.name}
-              isSelected={band.id === draft.defaultBandId}
-              onPress={() => editDraft({ defaultBandId: band.id })}
+      <Columns
+        first={
+          <>
+            <Field
+              label={t('form.name')}
+              value={draft.name}
+              onChangeText={(text) => editDraft({ name: text })}
+              maxLength={MAX_TARGET_NAME_LENGTH}
+              autoCorrect={false}
+              returnKeyType="done"
+              error={hasTriedSaving && name === '' ? t('form.nameRequired') : null}
             />
-          ))}
-        </ChipGroup>
-      </Section>
-      <Field
-        label={t('form.note')}
-        value={draft.note}
-        onChangeText={(note) => editDraft({ note })}
-        multiline
-        className="pt-2"
+            <Section title={t('form.position')}>
+              <CoordinateFields
+                kind="equatorial"
+                texts={draft.texts}
+                onChange={(texts) => editDraft({ texts })}
+                isRequiredShown={hasTriedSaving}
+              />
+              <PointingSummary subject={position} />
+            </Section>
+          </>
+        }
+        second={
+          <>
+            <Section title={t('form.band')}>
+              <ChipGroup>
+                {[{ id: null, name: t('form.noBand') }, ...bands].map((band) => (
+                  <Chip
+                    key={String(band.id)}
+                    label={band.name}
+                    isSelected={band.id === draft.defaultBandId}
+                    onPress={() => editDraft({ defaultBandId: band.id })}
+                  />
+                ))}
+              </ChipGroup>
+            </Section>
+            <Field
+              label={t('form.note')}
+              value={draft.note}
+              onChangeText={(note) => editDraft({ note })}
+              multiline
+              className="pt-2"
+            />
+          </>
+        }
       />
       <DiscardChangesGuard
         hasChanges={JSON.stringify(draft) !== JSON.stringify(initialDraft)}

@@ -1,4 +1,4 @@
-import { memo } from 'react'
+import { memo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
@@ -62,9 +62,13 @@ function DeleteAction({ onPress }) {
 export const TargetRow = memo(function TargetRow({ target, bandName, site, timeMs, onAction }) {
   const { t } = useTranslation('targets')
   const isMotionReduced = useReducedMotion()
+  // The release that ends a swipe must not also open the target.
+  const isSwipedRef = useRef(false)
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
       animationOptions={isMotionReduced ? NO_ANIMATION : undefined}
       renderRightActions={() => <DeleteAction onPress={() => onAction('delete', target)} />}
     >
@@ -74,7 +78,7 @@ export const TargetRow = memo(function TargetRow({ target, bandName, site, timeM
           subtitle={[formatPosition(target), bandName].filter(Boolean).join(' · ')}
           trailing={site && <TargetElevation target={target} site={site} timeMs={timeMs} />}
           hasChevron={!site}
-          onPress={() => onAction('open', target)}
+          onPress={() => !isSwipedRef.current && onAction('open', target)}
           accessibilityActions={[
             { name: 'observe', label: t('observe') },
             { name: 'edit', label: t('edit') },

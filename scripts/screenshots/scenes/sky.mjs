@@ -72,6 +72,14 @@ export default [
     await openTargets(app, LONG_NAMED_TARGETS)
     await app.press(/^Large Magellanic/)
   }),
+  createScene('targets-sheet-during-session', WITH_SITE, async (app) => {
+    await app.press('New session')
+    await app.press('Solar')
+    await app.press('Start')
+    await app.press('Back')
+    await openTargets(app)
+    await app.press(/^Orion Nebula/)
+  }),
   createScene('targets-undo', WITH_SITE, async (app) => {
     await openTargets(app)
     await app.press(/^Aquila arm/)
@@ -103,7 +111,7 @@ export default [
     await app.press('Use my location')
   }),
   ...['permissionDenied', 'locationOff', 'timeout'].map((errorCode) =>
-    createScene(`site-${errorCode}`, WITHOUT_SITE, async (app) => {
+    createScene(`site-error-${errorCode}`, WITHOUT_SITE, async (app) => {
       await app.runInApp(
         ({ location }, result) => {
           location.getCurrentSite = async () => result

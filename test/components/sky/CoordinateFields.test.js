@@ -46,3 +46,9 @@ test('the keyboard is not a number pad', () => {
     screen.getByLabelText('Dec (J2000)').props.keyboardType
   )
 })
+
+test('a pasted pair fills both fields', async () => {
+  await typeRightAscension('05 35 17.3 -05 23 28')
+  expect(screen.getByLabelText('RA (J2000)')).toHaveDisplayValue('05 35 17.3')
+  expect(screen.getByLabelText('Dec (J2000)')).toHaveDisplayValue('-05 23 28')
+})

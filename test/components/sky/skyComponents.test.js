@@ -64,8 +64,8 @@ describe('PointingSummary', () => {
   })
 
   test.each([
-    ['an ordinary source', AQUILA, /^Rose at 18:5\d UT, sets at 09:1\d UT\.$/],
-    ['the Sun at night', 'sun', /^Below the horizon\. Rises at 03:2\d UT/],
+    ['an ordinary source', AQUILA, /^Rose 18:5\d, sets 09:1\d UT\.$/],
+    ['the Sun at night', 'sun', /^Below the horizon\. Rises 03:2\d, sets 18:5\d UT/],
     ['a circumpolar source', { raDeg: 350.85, decDeg: 58.8 }, /^Stays above the horizon/],
     ['a far southern source', { raDeg: 80.89, decDeg: -69.76 }, /^Stays below the horizon/],
   ])('describes the pass of %s', async (_, subject, expectedText) => {

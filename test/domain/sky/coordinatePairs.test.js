@@ -1,4 +1,8 @@
-import { formatCoordinatePair, parseCoordinatePair } from '../../../domain/sky/coordinatePairs.js'
+import {
+  formatCoordinatePair,
+  parseCoordinatePair,
+  splitCoordinatePair,
+} from '../../../domain/sky/coordinatePairs.js'
 
 const CYGNUS_A = { raDeg: 299.86815, decDeg: 40.73392 }
 
@@ -22,4 +26,18 @@ test('parseCoordinatePair keeps the precision of an angle whose text is unchange
     raDeg: CYGNUS_A.raDeg,
     decDeg: 41,
   })
+})
+
+test.each([
+  ['geographic', '48.145, 11.607', ['48.145', '11.607']],
+  ['geographic', '-33.87,151.21', ['-33.87', '151.21']],
+  ['geographic', '48,145 11,607', ['48,145', '11,607']],
+  ['geographic', '48°08\'42.0"N 11°36\'25.2"E', ['48°08\'42.0"N', '11°36\'25.2"E']],
+  ['geographic', '48 8.7', null],
+  ['equatorial', '05 35 17.3 -05 23 28', ['05 35 17.3', '-05 23 28']],
+  ['equatorial', '19:59:28.4 · +40:44:02', ['19:59:28.4', '+40:44:02']],
+  ['equatorial', '19 23 15 06', null],
+  ['equatorial', '05:35:17,4', null],
+])('splitCoordinatePair of the %s text %j returns %j', (kind, text, expectedTexts) => {
+  expect(splitCoordinatePair(kind, text)).toEqual(expectedTexts)
 })

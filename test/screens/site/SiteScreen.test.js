@@ -39,7 +39,7 @@ test('a location fix fills the form', async () => {
 })
 
 test.each([
-  ['permissionDenied', 'Feedhorn may not use your location'],
+  ['permissionDenied', 'Location access is not allowed'],
   ['locationOff', 'Location is turned off'],
   ['timeout', 'Finding your location took too long'],
 ])('the location error %s is explained', async (errorCode, expectedTitle) => {

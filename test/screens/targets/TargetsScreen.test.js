@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { UNDO_DURATION_MS } from '../../../screens/targets/UndoSnackbar.js'
 import { MUNICH_SITE } from '../../fakes/fakeLocation.js'
+import { createRecordingSessionRecord } from '../../fixtures/journalRecords.js'
 import { advanceTime, press, renderApp, typeText } from '../../support/renderApp.js'
 
 const CYGNUS_A = { name: 'Cygnus A', raDeg: 299.86815, decDeg: 40.73392, defaultBandId: 'hydrogen' }
@@ -54,6 +55,29 @@ describe('the list', () => {
     await press('Add Virgo A')
     expect(getTargets()).toMatchObject([{ name: 'Virgo A', raDeg: expect.closeTo(187.71) }])
     expect(screen.queryByLabelText('Add Virgo A')).toBeNull()
+  })
+})
+
+describe('Observe', () => {
+  test('opens New session on the target', async () => {
+    await openTargets([CYGNUS_A])
+    await press(/^Cygnus A/)
+    await press('Observe')
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cygnus A')
+    expect(screen.getByLabelText('RA (J2000)')).toHaveDisplayValue('19:59:28.4')
+  })
+
+  test('leads to the session in progress instead, if there is one', async () => {
+    await renderApp({
+      async seed({ libraryStore, journalStore }) {
+        libraryStore.getState().saveTarget(ORION)
+        await journalStore.getState().createSession(createRecordingSessionRecord())
+      },
+    })
+    await press('Targets')
+    await press(/^Orion Nebula/)
+    await press('Open session')
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen()
   })
 })
 
