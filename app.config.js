@@ -36,6 +36,7 @@ module.exports = {
     permissions: ['android.permission.ACCESS_LOCAL_NETWORK'],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_LOCATION_BUTTON',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
