@@ -8,9 +8,11 @@ import { Icon } from './Icon.js'
 export function EmptyState({ icon, iconColor = 'secondary', title, message, children }) {
   return (
     <Card className="items-center gap-1.5 p-5">
-      <View className="pb-1.5 pt-1">
-        <Icon name={icon} size={34} color={iconColor} />
-      </View>
+      {icon ? (
+        <View className="pb-1.5 pt-1">
+          <Icon name={icon} size={34} color={iconColor} />
+        </View>
+      ) : null}
       <AppText variant={message ? 'strong' : 'body'} className="text-center">
         {title}
       </AppText>

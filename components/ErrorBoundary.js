@@ -8,7 +8,7 @@ import { EmptyState } from './EmptyState.js'
 function RenderFailure({ onReset }) {
   const { t } = useTranslation()
   return (
-    <View className="flex-1 justify-center p-4">
+    <View className="w-full max-w-[420px] flex-1 justify-center self-center p-4">
       <EmptyState
         icon="alert-circle-outline"
         iconColor="amber"

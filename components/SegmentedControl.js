@@ -11,7 +11,7 @@ const TAB_STYLE = {
   flexShrink: 1,
   minHeight: 36,
   justifyContent: 'center',
-  paddingHorizontal: 6,
+  paddingHorizontal: 3,
   borderRadius: 9,
 }
 
@@ -40,7 +40,7 @@ export function SegmentedControl({ options, value, onChange, isInset = false, cl
               variant={isSelected ? 'smallStrong' : 'small'}
               color={isSelected ? 'primary' : 'secondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.15}
               className="text-center"
             >
               {option.label}

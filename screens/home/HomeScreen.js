@@ -10,6 +10,7 @@ import { SkyNowCard } from '../../components/sky/SkyNowCard.js'
 import { formatDate, formatTime, MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
 import { isInProgress } from '../../domain/journal/summary.js'
 import { useCurrentTime } from '../../hooks/useCurrentTime.js'
+import { useIsLandscape } from '../../hooks/useIsLandscape.js'
 import { useJournalStore } from '../../hooks/useStores.js'
 import { HeaderArtwork } from './HeaderArtwork.js'
 import { HomeTiles } from './HomeTiles.js'
@@ -19,10 +20,11 @@ import { SetupRows } from './SetupRows.js'
 
 function HomeHeader() {
   const { t } = useTranslation('home')
+  const isLandscape = useIsLandscape()
   const timeMs = useCurrentTime(MS_PER_MINUTE)
   return (
     <View className="min-h-[156px] justify-end px-1">
-      <View className="absolute -bottom-5 -left-4 -right-4 -top-1">
+      <View className={`absolute -bottom-5 -left-4 -top-1 ${isLandscape ? 'right-0' : '-right-4'}`}>
         <HeaderArtwork />
       </View>
       <AppText variant="hero" role="heading">

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native'
 
 import { Readout } from '../../components/Readout.js'
 import { formatNumber } from '../../domain/journal/formatNumber.js'
-import { isBurstSession } from '../../domain/spectrum/display/waterfallView.js'
+import { isBurstSession } from '../../domain/spectrum/burstEvents.js'
 import { useIsNarrow } from '../../hooks/useIsNarrow.js'
 import { useJournalStore, useRecordingStore } from '../../hooks/useStores.js'
 import { useLiveSession } from './useLiveSession.js'

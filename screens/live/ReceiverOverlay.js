@@ -10,6 +10,8 @@ import { formatDuration } from '../../domain/journal/formatTime.js'
 import { formatReceiverAddress } from '../../domain/receiver/address.js'
 import { useCurrentTime } from '../../hooks/useCurrentTime.js'
 import { useHasSignal } from '../../hooks/useHasSignal.js'
+import { useIsLandscape } from '../../hooks/useIsLandscape.js'
+import { useIsNarrow } from '../../hooks/useIsNarrow.js'
 import { useRecordingStore, useSettingsStore, useStores } from '../../hooks/useStores.js'
 import { useLiveSession } from './useLiveSession.js'
 
@@ -75,6 +77,8 @@ function ReceiverProblem({ sessionId, receiverStatus, isCompact }) {
     sessionId,
     receiverStatus
   )
+  const isLandscape = useIsLandscape()
+  const isNarrow = useIsNarrow()
   const isExpected = receiverStatus === 'none'
 
   if (isCompact) {
@@ -93,7 +97,7 @@ function ReceiverProblem({ sessionId, receiverStatus, isCompact }) {
   }
   return (
     <EmptyState
-      icon={icon}
+      icon={isLandscape || isNarrow ? null : icon}
       iconColor={isExpected ? 'secondary' : 'amber'}
       title={title}
       message={message}

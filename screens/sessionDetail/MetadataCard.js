@@ -9,7 +9,7 @@ import {
   formatNumber,
   formatSignedNumber,
 } from '../../domain/journal/formatNumber.js'
-import { formatElapsedTime } from '../../domain/journal/formatTime.js'
+import { formatElapsedTime, formatTimeWithSeconds } from '../../domain/journal/formatTime.js'
 import {
   formatAzimuth,
   formatDeclination,
@@ -19,12 +19,23 @@ import {
 import { computeGalacticPosition } from '../../domain/sky/ephemeris.js'
 import { formatSite } from '../../domain/sky/site.js'
 
+// The header of a small phone truncates a longer name.
+const MAX_HEADER_NAME_LENGTH = 12
+
 /** Returns `[labelKey, value]` pairs. */
 function listFacts(t, session) {
   const { drift, site, bandName } = session
   const galactic = computeGalacticPosition(session)
   const span = t('metadata.span', { range: formatFrequencyRange(session) })
   return [
+    session.targetName.length > MAX_HEADER_NAME_LENGTH && ['name', session.targetName],
+    [
+      'time',
+      t('metadata.timeValue', {
+        from: formatTimeWithSeconds(session.startUT),
+        to: formatTimeWithSeconds(session.endUT ?? session.startUT),
+      }),
+    ],
     drift && [
       'drift',
       t('metadata.driftValue', {

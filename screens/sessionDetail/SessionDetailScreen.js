@@ -10,6 +10,8 @@ import { ScreenHeader } from '../../components/ScreenHeader.js'
 import { Section } from '../../components/Section.js'
 import { NotesEditor } from '../../components/session/NotesEditor.js'
 import { formatDate, formatTime } from '../../domain/journal/formatTime.js'
+import { useIsLandscape } from '../../hooks/useIsLandscape.js'
+import { useIsNarrow } from '../../hooks/useIsNarrow.js'
 import { useSessionEntry } from '../../hooks/useSessionEntry.js'
 import { useJournalStore } from '../../hooks/useStores.js'
 import { ShareSheet } from '../share/ShareSheet.js'
@@ -18,7 +20,7 @@ import { CompareFooter } from '../solar/CompareFooter.js'
 import { FindingsSection } from './FindingsSection.js'
 import { MetadataCard } from './MetadataCard.js'
 
-function SessionContent({ entry }) {
+function SessionContent({ entry, children }) {
   const { t } = useTranslation('sessionDetail')
   return (
     <Columns
@@ -34,6 +36,7 @@ function SessionContent({ entry }) {
           <Section title={t('notes.title')}>
             <NotesEditor sessionId={entry.session.id} />
           </Section>
+          {children}
         </>
       }
     />
@@ -46,6 +49,8 @@ export function SessionDetailScreen({ navigation, route }) {
   const summary = useJournalStore((state) => state.summaries.find(({ id }) => id === sessionId))
   const deleteSession = useJournalStore((state) => state.deleteSession)
   const { entry, isLoading } = useSessionEntry(sessionId)
+  const isLandscape = useIsLandscape()
+  const isNarrow = useIsNarrow()
   const [openSheetName, setOpenSheetName] = useState(null)
   const closeSheet = () => setOpenSheetName(null)
 
@@ -56,7 +61,8 @@ export function SessionDetailScreen({ navigation, route }) {
 
   if (isDeleted) return <Screen header={<ScreenHeader title={t('title')} />} />
 
-  const subtitle = t('subtitle', {
+  const compareAction = entry && <CompareFooter session={entry.session} />
+  const subtitle = t(isNarrow ? 'shortSubtitle' : 'subtitle', {
     date: formatDate(summary.startUT),
     from: formatTime(summary.startUT),
     to: formatTime(summary.endUT ?? summary.startUT),
@@ -85,9 +91,9 @@ export function SessionDetailScreen({ navigation, route }) {
           />
         </ScreenHeader>
       }
-      footer={entry && <CompareFooter session={entry.session} />}
+      footer={!isLandscape && compareAction}
     >
-      {entry && <SessionContent entry={entry} />}
+      {entry && <SessionContent entry={entry}>{isLandscape && compareAction}</SessionContent>}
       {!entry && !isLoading && (
         <EmptyState
           icon="alert-circle-outline"

@@ -186,7 +186,7 @@ describe('Session Detail', () => {
     await typeText('Dec (J2000)', '-28:56:10')
     await press('Save')
 
-    expect(screen.getByText('l 0.0° · b 0.0°')).toBeOnTheScreen()
+    expect(screen.getByText('ℓ 0.0° · b 0.0°')).toBeOnTheScreen()
   })
 
   test('a double tap on Delete removes the session and its files, and returns to Home', async () => {
