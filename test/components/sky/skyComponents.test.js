@@ -1,4 +1,4 @@
-import { render, renderHook, screen } from '@testing-library/react-native'
+import { fireEvent, render, renderHook, screen } from '@testing-library/react-native'
 import { useLayoutEffect } from 'react'
 import { createStore } from 'zustand/vanilla'
 
@@ -6,9 +6,12 @@ import { GalacticPlanePicker } from '../../../components/sky/GalacticPlanePicker
 import { DriftSummary, PointingSummary } from '../../../components/sky/PointingSummary.js'
 import { SkyNowCard } from '../../../components/sky/SkyNowCard.js'
 import { useSessionPointing } from '../../../components/sky/useSessionPointing.js'
+import { themes } from '../../../components/theme.js'
+import { ThemeProvider } from '../../../components/ThemeProvider.js'
 import * as skyNowModule from '../../../domain/sky/skyNow.js'
 import { StoresContext } from '../../../hooks/useStores.js'
 import { MUNICH_SITE } from '../../fakes/fakeLocation.js'
+import { readPlotPixels } from '../../support/plotSteps.js'
 import { advanceTime, press } from '../../support/renderApp.js'
 
 const AQUILA = { name: 'Aquila arm', raDeg: 290.84, decDeg: 15.11 }
@@ -34,6 +37,32 @@ describe('SkyNowCard', () => {
       /Cygnus A is at 83°, setting\. Sun is at −6°, rises 03:2\d\. Jupiter is at −13°/
     )
     expect(screen.getByText('LST 20:02')).toBeOnTheScreen()
+  })
+
+  async function readPaintedPixels(theme) {
+    await render(
+      <ThemeProvider theme={theme}>
+        <SkyNowCard />
+      </ThemeProvider>,
+      createOptions({ targets: [CYGNUS_A] })
+    )
+    const layout = { width: 328, height: 100 }
+    await fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout } })
+    return readPlotPixels(/^Elevation/).pixels.filter(({ alpha }) => alpha > 128)
+  }
+
+  test('draws a green, an amber and a blue curve', async () => {
+    const pixels = await readPaintedPixels(themes.standard)
+    const countPixels = (isMatch) => pixels.filter(isMatch).length
+    expect(countPixels(({ green, blue }) => green > blue + 30 && blue > 80)).toBeGreaterThan(200)
+    expect(countPixels(({ red, blue }) => red > blue + 100)).toBeGreaterThan(200)
+    expect(countPixels(({ red, blue }) => blue > red + 60 && red > 60)).toBeGreaterThan(200)
+  })
+
+  test('draws only in red in night vision', async () => {
+    const pixels = await readPaintedPixels(themes.night)
+    expect(pixels.length).toBeGreaterThan(600)
+    expect(pixels.filter(({ green, blue }) => green > 50 || blue > 50)).toEqual([])
   })
 
   test('computes its curves only after the first commit', async () => {
