@@ -15,8 +15,6 @@ import { NoResults } from './NoResults.js'
 import { PresetFilter } from './PresetFilter.js'
 import { SearchField } from './SearchField.js'
 
-const EMPTY_FILTER = { query: '', presetKind: null }
-
 function JournalHeader({ matchCount, sessionCount }) {
   const { t } = useTranslation('journal')
   const sessions = t('sessionCount', { count: sessionCount })
@@ -43,16 +41,18 @@ function EmptyJournal({ onNewSession }) {
 export function JournalScreen({ navigation }) {
   const isLandscape = useIsLandscape()
   const summaries = useJournalStore((state) => state.summaries)
-  const [filter, setFilter] = useState(EMPTY_FILTER)
+  const [typedQuery, setTypedQuery] = useState('')
+  const [presetKind, setPresetKind] = useState(null)
   // The list follows in a render that the next keystroke can interrupt.
-  const listFilter = useDeferredValue(filter)
-  const matches = useMemo(() => searchSummaries(summaries, listFilter), [summaries, listFilter])
+  const query = useDeferredValue(typedQuery.trim())
+  const matches = useMemo(
+    () => searchSummaries(summaries, { query, presetKind }),
+    [summaries, query, presetKind]
+  )
 
   if (summaries.length === 0) {
     return <EmptyJournal onNewSession={() => navigation.navigate('NewSession')} />
   }
-
-  const changeFilter = (changes) => setFilter((previous) => ({ ...previous, ...changes }))
 
   return (
     <Screen
@@ -63,19 +63,20 @@ export function JournalScreen({ navigation }) {
       <View className={isLandscape ? 'flex-1 flex-row' : 'flex-1'}>
         <View className={isLandscape ? 'w-[38%] gap-1.5 pt-1' : 'gap-1.5 pt-1'}>
           <View className={isLandscape ? 'pl-4' : 'px-4'}>
-            <SearchField value={filter.query} onChange={(query) => changeFilter({ query })} />
+            <SearchField value={typedQuery} onChange={setTypedQuery} />
           </View>
-          <PresetFilter
-            value={filter.presetKind}
-            isWrapping={isLandscape}
-            onChange={(presetKind) => changeFilter({ presetKind })}
-          />
+          <PresetFilter value={presetKind} isWrapping={isLandscape} onChange={setPresetKind} />
         </View>
         {matches.length > 0 ? (
           // The key returns the list to its first row when the filter changes.
-          <MonthList key={`${listFilter.presetKind}:${listFilter.query}`} summaries={matches} />
+          <MonthList key={`${presetKind}:${query}`} summaries={matches} />
         ) : (
-          <NoResults filter={listFilter} onChangeFilter={changeFilter} />
+          <NoResults
+            query={query}
+            presetKind={presetKind}
+            onClearQuery={() => setTypedQuery('')}
+            onClearPresetKind={() => setPresetKind(null)}
+          />
         )}
       </View>
     </Screen>

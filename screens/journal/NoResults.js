@@ -9,11 +9,9 @@ function getTitleKey(query, presetKind) {
   return presetKind === null ? 'noResults.query' : 'noResults.queryAndKind'
 }
 
-/** Its button widens `filter` by one step: first the preset kind goes, then the query. */
-export function NoResults({ filter, onChangeFilter }) {
+/** Its button widens the search by one step: first the preset kind goes, then the query. */
+export function NoResults({ query, presetKind, onClearQuery, onClearPresetKind }) {
   const { t } = useTranslation('journal')
-  const { presetKind } = filter
-  const query = filter.query.trim()
   const kind = presetKind && t(`common:presetKind.${presetKind}`)
   return (
     <FormScrollView className="flex-1" contentClassName="px-4 pb-4 pt-1.5">
@@ -25,7 +23,7 @@ export function NoResults({ filter, onChangeFilter }) {
         <Button
           variant="secondary"
           label={t(query && presetKind ? 'noResults.searchAll' : 'noResults.showAll')}
-          onPress={() => onChangeFilter(presetKind ? { presetKind: null } : { query: '' })}
+          onPress={presetKind ? onClearPresetKind : onClearQuery}
         />
       </EmptyState>
     </FormScrollView>

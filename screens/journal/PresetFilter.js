@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
@@ -10,7 +11,7 @@ const ROW_STYLE = { gap: 8, paddingHorizontal: 16, paddingVertical: 6 }
 const WRAPPED_STYLE = { paddingLeft: 16, paddingVertical: 6 }
 
 /** `value` is a preset kind, or null for all. The chips scroll sideways unless `isWrapping`. */
-export function PresetFilter({ value, isWrapping, onChange }) {
+export const PresetFilter = memo(function PresetFilter({ value, isWrapping, onChange }) {
   const { t } = useTranslation('journal')
   const chips = PRESET_KINDS.map((presetKind) => (
     <Chip
@@ -31,4 +32,4 @@ export function PresetFilter({ value, isWrapping, onChange }) {
       {isWrapping ? <ChipGroup>{chips}</ChipGroup> : chips}
     </ScrollView>
   )
-}
+})
