@@ -33,8 +33,7 @@ export async function addSessions(journalStore, plans, { batchSize, onProgress }
       batch.map((plan) => storeRecording(journalStore.getState(), recordPlan(plan)))
     )
     closeEntries(journalStore, batch)
+    await journalStore.getState().flush()
   }
-  onProgress?.(1)
-  await journalStore.getState().flush()
   return newPlans.length
 }

@@ -95,7 +95,7 @@ function planHydrogenSession(startMs) {
     id: 'sample-hydrogen',
     fields: {
       ...getPresetFields('hydrogen'),
-      targetName: `Milky Way in ${constellation}`,
+      targetName: `${constellation} arm`,
       raDeg,
       decDeg,
       equipmentNotes: DISH,
@@ -108,7 +108,7 @@ function planHydrogenSession(startMs) {
     pause: { fromMinute: 9, toMinute: 10.5 },
     marks: [
       { minute: 2.4, label: 'Line clear of the noise' },
-      { minute: 5.8, label: 'Spike again: the USB hub?', freqMHz: 1420.004 },
+      { minute: 5.8, label: 'Spike: the new USB hub?', freqMHz: 1420.004 },
       { minute: 10.7, label: 'Nudged the dish west' },
     ],
     createSignal: (session) => createHydrogenSignal(session, { intervalMs: 6000 }),
@@ -145,8 +145,9 @@ function planDriftScan(dayNumber) {
     ...plan,
     id: 'sample-drift',
     fields: { ...plan.fields, ...startPosition, drift },
-    marks: [{ minute: 185, label: 'Cygnus A on the meridian' }],
-    createSignal: (session) => createDriftSignal(session, { intervalMs: 100_000, binCount: 512 }),
+    marks: [{ minute: 185, label: 'Cygnus A transit' }],
+    createSignal: (session) =>
+      createDriftSignal(session, { intervalMs: 100_000, binCount: 512, hasSpike: false }),
   }
 }
 
@@ -169,7 +170,12 @@ function createOlderSignal(session, subject, durationMs) {
   const intervalMs = durationMs / OLDER_SESSION_FRAME_COUNT
   return subject === 'sun'
     ? createSolarSignal(session, { intervalMs, flareOffsetMs: 2 * durationMs })
-    : createHydrogenSignal(session, { intervalMs, binCount: 512, ...LINE_BY_SUBJECT[subject] })
+    : createHydrogenSignal(session, {
+        intervalMs,
+        binCount: 512,
+        hasSpike: false,
+        ...LINE_BY_SUBJECT[subject],
+      })
 }
 
 function planOlderSession({ daysAgo, subject, minutes, notes }, latestDayNumber) {
