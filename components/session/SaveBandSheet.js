@@ -2,6 +2,7 @@ import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { parseSpan } from '../../domain/journal/span.js'
+import { useBands } from '../../hooks/useBands.js'
 import { useLibraryStore } from '../../hooks/useStores.js'
 import { Button } from '../Button.js'
 import { Field } from '../Field.js'
@@ -13,15 +14,23 @@ const MAX_BAND_NAME_LENGTH = 40
 function BandForm({ initialSpanTexts = ['', ''], onSaved }) {
   const { t } = useTranslation('newSession')
   const saveBand = useLibraryStore((state) => state.saveBand)
+  const bands = useBands()
   const [name, setName] = useState('')
   const [spanTexts, setSpanTexts] = useState(initialSpanTexts)
   const [wasSubmitted, setWasSubmitted] = useState(false)
   const isSavedRef = useRef(false)
 
+  function findNameError() {
+    const comparedName = name.trim().toLowerCase()
+    if (comparedName === '') return t('saveBand.nameRequired')
+    const isTaken = bands.some((band) => band.name.toLowerCase() === comparedName)
+    return isTaken ? t('saveBand.nameTaken') : null
+  }
+
   function submitBand() {
     setWasSubmitted(true)
     const { span } = parseSpan(spanTexts)
-    if (name.trim() === '' || !span || isSavedRef.current) return
+    if (findNameError() || !span || isSavedRef.current) return
     isSavedRef.current = true
     onSaved(saveBand({ name: name.trim(), ...span }))
   }
@@ -32,7 +41,7 @@ function BandForm({ initialSpanTexts = ['', ''], onSaved }) {
         label={t('saveBand.name')}
         placeholder={t('saveBand.namePlaceholder')}
         value={name}
-        error={wasSubmitted && name.trim() === '' ? t('saveBand.nameRequired') : null}
+        error={wasSubmitted ? findNameError() : null}
         maxLength={MAX_BAND_NAME_LENGTH}
         onChangeText={setName}
         onSubmitEditing={submitBand}

@@ -6,6 +6,7 @@ import { Badge } from '../Badge.js'
 import { Row, RowTile } from '../Row.js'
 import { Sparkline } from './Sparkline.js'
 
+const NO_BREAK_SPACE = '\u00a0'
 const TILE_BY_PRESET_KIND = {
   solar: { icon: 'sunny', color: 'amber' },
   planetary: { icon: 'planet', color: 'event' },
@@ -33,7 +34,7 @@ export const SessionRow = memo(function SessionRow({ summary, trailing, onOpen }
       subtitle={t('sessionRow.subtitle', {
         day: formatDayAndMonth(summary.startUT),
         time: formatTime(summary.startUT),
-        duration: formatDuration(summary.activeSeconds),
+        duration: formatDuration(summary.activeSeconds).replaceAll(' ', NO_BREAK_SPACE),
       })}
       leading={<SessionTile summary={summary} />}
       trailing={

@@ -53,6 +53,7 @@ export default {
     name: 'Band name',
     namePlaceholder: 'H I close-up',
     nameRequired: 'Give the band a name.',
+    nameTaken: 'Another band already has this name.',
     save: 'Save band',
   },
   receiver: {

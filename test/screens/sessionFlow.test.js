@@ -57,6 +57,18 @@ describe('New Session', () => {
     expect((await readLatestSession(stores)).targetId).toBe(target.id)
   })
 
+  test('a typed span cannot be saved under the name of another band', async () => {
+    await renderApp()
+    await press('New session')
+    await typeText('Min MHz', '1419')
+    await press('Save as band')
+
+    await typeText('Band name', 'hydrogen ')
+    await press('Save band')
+
+    expect(screen.getByText('Another band already has this name.')).toBeOnTheScreen()
+  })
+
   test('the equipment notes of the previous session are copied on request', async () => {
     const { stores } = await renderWithSession({ equipmentNotes: '1.2 m dish, SAWbird' })
     await fillOrionForm()
