@@ -65,8 +65,8 @@ export function drawYAxis(painter, { area, ticks, unit, side = 'left' }) {
   const x = side === 'left' ? area.x - LABEL_OFFSET : area.x + area.width + LABEL_OFFSET
   const unitTicks = unit ? [{ position: area.y, label: unit }] : []
   const labels = [...unitTicks, ...ticks].map((tick) => {
-    const maxStart = area.y + area.height - LABEL_HEIGHT * 0.75
-    const start = clampValue(tick.position - LABEL_HEIGHT / 2, area.y - LABEL_HEIGHT / 4, maxStart)
+    const maxStart = area.y + area.height - LABEL_HEIGHT
+    const start = clampValue(tick.position - LABEL_HEIGHT / 2, area.y, maxStart)
     return { ...tick, start, end: start + LABEL_HEIGHT }
   })
   for (const { label, start, color } of removeOverlappingLabels(labels, { gap: 2 })) {

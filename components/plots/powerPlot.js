@@ -1,6 +1,6 @@
 import { createRightAscensionTicks } from '../../domain/spectrum/display/rightAscensionTicks.js'
 import { createTimeTicks } from '../../domain/spectrum/display/ticks.js'
-import { findRuns, getTraceLevel } from '../../domain/spectrum/display/traceColumns.js'
+import { findRuns, findTracePeak } from '../../domain/spectrum/display/traceColumns.js'
 import { drawXAxis } from './axes.js'
 import { drawColumnTrace, drawLevelAxis } from './levelPlot.js'
 import { drawBand, drawCursor, drawMarkerLine, drawPins } from './markers.js'
@@ -8,6 +8,8 @@ import { canDrawText, drawText, measureText } from './shapes.js'
 import { createXScale } from './signalLayout.js'
 
 const TIME_TICK_SPACING = 66
+// Puts the tag of a mark at the top of its line.
+const MARK_PIN_OFFSET = 31
 const MAX_PIN_LABEL_LENGTH = 18
 // More pins than this would hide the trace. Every event still has its line or band.
 const MAX_PIN_COUNT = 8
@@ -62,16 +64,20 @@ function drawEventPins(painter, { area, viewport, trace, xScale, yScale, events,
     const timeMs = Date.parse(ut)
     return timeMs >= viewport[0] && timeMs <= viewport[1]
   })
-  const pins = visibleEvents.slice(-MAX_PIN_COUNT).map((event) => {
+  const pins = visibleEvents.slice(-MAX_PIN_COUNT).flatMap((event) => {
     const label = getPinLabel(painter, event, t)
     const startMs = Date.parse(event.ut)
     if (event.kind === 'mark') {
-      return { x: xScale(startMs), y: area.y + 31, label, color: eventColor, textColor: background }
+      return {
+        x: xScale(startMs),
+        y: area.y + MARK_PIN_OFFSET,
+        label,
+        color: eventColor,
+        textColor: background,
+      }
     }
-    const middleMs = (startMs + Math.min(viewport[1], Date.parse(event.endUT))) / 2
-    const radius = Math.ceil(xScale(middleMs) - xScale(startMs))
-    const levelDb = getTraceLevel(trace, viewport, middleMs, radius)
-    return { x: xScale(middleMs), y: yScale(levelDb) || area.y, label }
+    const peak = findTracePeak(trace, viewport, startMs, Date.parse(event.endUT))
+    return peak ? { x: xScale(peak.value), y: yScale(peak.levelDb), label } : []
   })
   drawPins(painter, { area, pins })
 }

@@ -3,6 +3,7 @@
 
 import { ImageFormat, Skia } from '@shopify/react-native-skia'
 
+import { isBurstSession } from '../../domain/spectrum/burstEvents.js'
 import {
   getRightAscensionRange,
   isDriftScan,
@@ -19,7 +20,6 @@ import {
 } from '../../domain/spectrum/display/viewport.js'
 import {
   createWaterfallView,
-  isBurstSession,
   reduceReferenceToColumns,
 } from '../../domain/spectrum/display/waterfallView.js'
 import { themes } from '../theme.js'

@@ -1,14 +1,14 @@
 import { formatSignedNumber } from '../../domain/journal/formatNumber.js'
 import { convertFrequencyToVelocity } from '../../domain/sky/velocity.js'
 import { createNumberTicks } from '../../domain/spectrum/display/ticks.js'
-import { getTraceLevel } from '../../domain/spectrum/display/traceColumns.js'
+import { findTracePeak } from '../../domain/spectrum/display/traceColumns.js'
 import { HYDROGEN_REST_MHZ } from '../../domain/spectrum/lineTable.js'
 import { drawXAxis } from './axes.js'
 import { drawColumnTrace, drawLevelAxis } from './levelPlot.js'
 import { drawBand, drawCursor, drawMarkerLine, drawPins } from './markers.js'
 import { createXScale } from './signalLayout.js'
 
-const FREQUENCY_TICK_SPACING = 66
+const FREQUENCY_TICK_SPACING = 62
 const VELOCITY_TICK_SPACING = 40
 const MIN_MASK_WIDTH = 5
 // Any further out and the rest frequency would be a stray line on a solar spectrum.
@@ -39,9 +39,11 @@ function drawLineMarks(painter, { area, viewport: [minMHz, maxMHz], xScale, cand
 function drawCandidatePins(painter, { area, viewport, trace, xScale, yScale, candidates, t }) {
   const { outline, primary } = painter.colors
   const pins = candidates.flatMap(({ lineName, observedMHz, likelyInterference }) => {
-    const levelDb = getTraceLevel(trace, viewport, observedMHz, PIN_SEARCH_RADIUS)
-    if (Number.isNaN(levelDb)) return []
-    const pin = { x: xScale(observedMHz), y: yScale(levelDb), label: lineName }
+    const x = xScale(observedMHz)
+    const [fromMHz, toMHz] = [x - PIN_SEARCH_RADIUS, x + PIN_SEARCH_RADIUS].map(xScale.invert)
+    const peak = findTracePeak(trace, viewport, fromMHz, toMHz)
+    if (!peak) return []
+    const pin = { x, y: yScale(peak.levelDb), label: lineName }
     if (!likelyInterference) return pin
     return { ...pin, label: t('interferencePin', { lineName }), color: outline, textColor: primary }
   })

@@ -26,6 +26,7 @@ export default {
   pausedGap: 'Paused',
   noDataGap: 'No data',
   integrationTime: '{{duration}} averaged',
+  coverage: 'The receiver covers {{range}} MHz',
   powerCaption: 'Mean power across the span',
 
   fit: 'Fit',
@@ -52,11 +53,12 @@ export default {
     hits_other: '{{count}} hits',
     likelyInterference: 'Likely interference',
     outsideSpan: 'Outside the displayed span',
+    position: '{{number}}/{{count}}',
     zoomHint: 'Zooms to this line',
   },
   lineSearch: {
-    binsTooWide: 'Bins too wide to search for faint hydrogen. Use 25 kHz or less.',
-    bandTooNarrow: 'Band too narrow to search for faint hydrogen. Cover 1419.4–1421.4 MHz.',
+    binsTooWide: 'Bins too wide to find faint H I. Use 25 kHz or less.',
+    bandTooNarrow: 'Band too narrow to find faint H I. Cover ±1 MHz.',
   },
 
   masks: {
@@ -105,7 +107,6 @@ export default {
   },
 
   image: {
-    average: 'Average of {{duration}}',
     pointing: '{{pointing}} (J2000)',
     driftPointing: 'Drift scan from {{pointing}} (J2000)',
     bursts_one: '{{count}} burst',

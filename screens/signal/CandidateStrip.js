@@ -11,18 +11,22 @@ import { MaskAction } from './MaskAction.js'
 import { useCandidateDescription } from './useCandidateDescription.js'
 
 const CARD_GAP = 8
-// With several candidates, this much of the next card shows that the strip scrolls.
+// This much of the next card shows that the strip scrolls. A compact card is numbered instead.
 const NEXT_CARD_WIDTH = 20
 const MIN_FULL_CARD_WIDTH = 270
-const LINE_PROPS = { isTabular: true, numberOfLines: 1, maxFontSizeMultiplier: 1.3 }
 
-function CandidateCard({ candidate, description, width, isCompact, onPress }) {
+function CandidateCard({ candidate, description, position, width, isCompact, onPress }) {
   const { t } = useTranslation('plots')
   const { lineName, likelyInterference, isOutsideSpan, observedMHz } = candidate
   const { frequency, velocity, title, detail, badge } = description
   const isNarrow = width < MIN_FULL_CARD_WIDTH
   const canIgnore = likelyInterference && !isNarrow
-  const secondLine = isNarrow ? (badge ?? velocity ?? detail) : joinParts(badge, detail)
+  const secondLine = badge ?? (isNarrow && velocity ? velocity : detail)
+  const textProps = {
+    isTabular: true,
+    numberOfLines: 1,
+    maxFontSizeMultiplier: isNarrow ? 1.15 : 1.3,
+  }
   return (
     <Card tone={likelyInterference ? 'neutral' : 'amber'} className="flex-row" style={{ width }}>
       <Touchable
@@ -33,18 +37,25 @@ function CandidateCard({ candidate, description, width, isCompact, onPress }) {
         onPress={onPress}
         className={`flex-1 flex-row items-center ${isCompact ? 'min-h-[46px] gap-2 pl-2.5' : 'min-h-[54px] gap-3 pl-3.5'}`}
       >
-        <AppText
-          variant={isCompact ? 'smallStrong' : 'heading'}
-          color={likelyInterference ? 'secondary' : 'amber'}
-          {...LINE_PROPS}
-        >
-          {lineName}
-        </AppText>
+        <View className="items-center">
+          <AppText
+            variant={isCompact ? 'smallStrong' : 'heading'}
+            color={likelyInterference ? 'secondary' : 'amber'}
+            {...textProps}
+          >
+            {lineName}
+          </AppText>
+          {position && (
+            <AppText variant="caption" color="secondary" {...textProps}>
+              {position}
+            </AppText>
+          )}
+        </View>
         <View className="flex-1 py-1">
-          <AppText variant={isCompact ? 'small' : 'body'} {...LINE_PROPS}>
+          <AppText variant={isCompact ? 'small' : 'body'} {...textProps}>
             {isNarrow ? frequency : title}
           </AppText>
-          <AppText variant="caption" color="secondary" {...LINE_PROPS}>
+          <AppText variant="caption" color="secondary" {...textProps}>
             {secondLine}
           </AppText>
         </View>
@@ -61,10 +72,12 @@ function CandidateCard({ candidate, description, width, isCompact, onPress }) {
 
 /** One card for each candidate, side by side. */
 export function CandidateStrip({ session, candidates, isCompact, onSelect }) {
+  const { t } = useTranslation('plots')
   const describeCandidate = useCandidateDescription(session)
   const [size, onLayout] = useLayoutSize()
   const stripWidth = size?.width ?? MIN_FULL_CARD_WIDTH + NEXT_CARD_WIDTH
-  const cardWidth = stripWidth - (candidates.length > 1 ? NEXT_CARD_WIDTH : 0)
+  const hasSeveral = candidates.length > 1
+  const cardWidth = stripWidth - (hasSeveral && !isCompact ? NEXT_CARD_WIDTH : 0)
   return (
     <View onLayout={onLayout}>
       <ScrollView
@@ -74,11 +87,16 @@ export function CandidateStrip({ session, candidates, isCompact, onSelect }) {
         decelerationRate="fast"
         contentContainerStyle={{ gap: CARD_GAP }}
       >
-        {candidates.map((candidate) => (
+        {candidates.map((candidate, index) => (
           <CandidateCard
             key={candidate.id}
             candidate={candidate}
             description={describeCandidate(candidate)}
+            position={
+              hasSeveral &&
+              isCompact &&
+              t('candidate.position', { number: index + 1, count: candidates.length })
+            }
             width={cardWidth}
             isCompact={isCompact}
             onPress={() => onSelect(candidate)}

@@ -6,9 +6,9 @@ import { AppText } from '../../components/AppText.js'
 import { Icon } from '../../components/Icon.js'
 import { useLayoutSize } from '../../components/plots/useLayoutSize.js'
 import { SegmentedControl } from '../../components/SegmentedControl.js'
+import { isBurstSession } from '../../domain/spectrum/burstEvents.js'
 import { sortCandidates } from '../../domain/spectrum/display/candidateOrder.js'
 import { getLineViewport } from '../../domain/spectrum/display/viewport.js'
-import { isBurstSession } from '../../domain/spectrum/display/waterfallView.js'
 import { useHasSignal } from '../../hooks/useHasSignal.js'
 import { useJournalStore, useRecordingStore } from '../../hooks/useStores.js'
 import { CandidateStrip } from './CandidateStrip.js'
@@ -48,11 +48,17 @@ function Instrument({ entry, isLandscape, cursorMHz, onCursorChange, onOpenNotes
   const viewportControl = useFrequencyViewport(session)
   const smoothing = useSmoothing()
 
-  function showCandidate({ method, observedMHz }) {
+  const hasCandidates = candidates.length > 0
+  const isShort = size !== null && size.height < MIN_REGULAR_HEIGHT
+  const isCompact = isLandscape || (isShort && hasCandidates)
+  const banner = hasSignal ? overlay : null
+
+  function showCandidate({ method, observedMHz, likelyInterference }) {
     // An integrated line shows only in the average, and a past hit only in the peak hold.
     setView(method === 'integrated' ? 'average' : 'peakHold')
     viewportControl.showRange(getLineViewport(observedMHz))
-    if (method === 'threshold') onCursorChange(observedMHz)
+    // A compact card has no Ignore button, so the cursor offers it.
+    if (likelyInterference && isCompact) onCursorChange(observedMHz)
   }
 
   function selectView(nextView) {
@@ -60,11 +66,6 @@ function Instrument({ entry, isLandscape, cursorMHz, onCursorChange, onOpenNotes
     // Mark Event would otherwise record the frequency of a cursor that is not visible.
     if (nextView === 'power') onCursorChange(null)
   }
-
-  const hasCandidates = candidates.length > 0
-  const isShort = size !== null && size.height < MIN_REGULAR_HEIGHT
-  const isCompact = isLandscape || (isShort && hasCandidates)
-  const banner = hasSignal ? overlay : null
 
   const viewSwitch = (
     <SegmentedControl
@@ -122,7 +123,7 @@ function Instrument({ entry, isLandscape, cursorMHz, onCursorChange, onOpenNotes
           viewportControl={viewportControl}
           hasSignal={hasSignal}
           canFit={view !== 'power'}
-          hasLabels={!isCompact}
+          hasLabels={!(isCompact && hasCandidates)}
           onOpenNotes={onOpenNotes}
         />
       </View>

@@ -4,11 +4,13 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { formatElapsedTime, MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
-import { isBurstSession } from '../../domain/spectrum/display/waterfallView.js'
+import { formatFrequencyRange } from '../../domain/journal/formatNumber.js'
+import { MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
+import { isBurstSession } from '../../domain/spectrum/burstEvents.js'
 import { useCurrentTime } from '../../hooks/useCurrentTime.js'
 import { useLibraryStore, useRecordingStore } from '../../hooks/useStores.js'
 import { FrequencyCursorBar, TimeCursorBar } from './CursorBars.js'
+import { formatIntegrationTime } from './formatSignal.js'
 import { PowerPanel } from './PowerPanel.js'
 import { getSmoothingLabel, SmoothingBar } from './SmoothingBar.js'
 import { SpectrumPanel } from './SpectrumPanel.js'
@@ -20,8 +22,17 @@ const AVERAGE_INTERVAL_MS = 500
 const CLOCK_INTERVAL_MS = 10_000
 // The top row counts as "now" for as long as a wide sweep can take.
 const MAX_SWEEP_MS = 30_000
-const LINE_WATERFALL_FRACTION = 0.42
-const BURST_WATERFALL_FRACTION = 0.66
+const LINE_WATERFALL_FRACTION = 0.4
+const BURST_WATERFALL_FRACTION = 0.64
+const SMALL_COVERAGE_FRACTION = 0.3
+
+/** Explains a trace that fills only a small part of the viewport. Null for any other. */
+function describeCoverage(t, source, [minMHz, maxMHz]) {
+  const range = source?.getCoveredRange()
+  if (!range || range.maxMHz - range.minMHz > SMALL_COVERAGE_FRACTION * (maxMHz - minMHz))
+    return null
+  return t('coverage', { range: formatFrequencyRange(range, 1) })
+}
 
 /** Stacks bars over the bottom of the plot, where they cover only the oldest waterfall rows. */
 function BarStack({ isAboveAxis, children }) {
@@ -39,7 +50,7 @@ function BarStack({ isAboveAxis, children }) {
 }
 
 export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...panelProps }) {
-  const { session, cursorMHz } = panelProps
+  const { session, cursorMHz, viewportControl } = panelProps
   const { t } = useTranslation('plots')
   const source = useRecordingStore((state) => state.source)
   const revision = useRecordingStore((state) => state.revision)
@@ -72,7 +83,6 @@ export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...p
 
   const hasAverage = isAverage && spectrumView !== null
   const isSmoothingOpen = hasAverage && smoothing.isBarOpen
-  const duration = hasAverage && formatElapsedTime(source.getIntegrationSeconds())
   return (
     <>
       <SpectrumPanel
@@ -91,7 +101,11 @@ export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...p
         }}
         lsrCorrectionKmPerS={lsrCorrectionKmPerS}
         onTouch={moveCursor}
-        caption={hasAverage ? t('integrationTime', { duration }) : null}
+        caption={
+          hasAverage
+            ? formatIntegrationTime(t, source)
+            : describeCoverage(t, source, viewportControl.viewport)
+        }
         action={hasAverage ? getSmoothingLabel(t, spectrumView) : null}
         onAction={smoothing.toggleBar}
       />

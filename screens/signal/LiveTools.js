@@ -42,7 +42,7 @@ export function LiveTools({ viewportControl, hasSignal, canFit, hasLabels, onOpe
     hasSignal && {
       key: 'reference',
       label: t('reference'),
-      icon: hasReference && hasLabels ? 'checkmark' : 'git-compare-outline',
+      icon: hasReference && hasLabels ? 'checkmark' : 'layers-outline',
       isSelected: hasReference,
       onPress: () => setOpenSheet('reference'),
     },
@@ -64,7 +64,7 @@ export function LiveTools({ viewportControl, hasSignal, canFit, hasLabels, onOpe
 
   const closeSheet = () => setOpenSheet(null)
   return (
-    <View>
+    <View className={hasLabels ? 'shrink' : ''}>
       {hasLabels ? (
         <ScrollView
           horizontal

@@ -3,7 +3,12 @@ import { View } from 'react-native'
 
 import { AppText } from '../../components/AppText.js'
 import { Icon } from '../../components/Icon.js'
+import { PLOT_FONT_SIZE } from '../../components/plots/usePlotFonts.js'
 import { Touchable } from '../../components/Touchable.js'
+
+const TEXT_STYLE = { fontSize: PLOT_FONT_SIZE }
+// On Android a view with no background or border lets touches through to the plot's gestures.
+const ACTION_CLASS = 'h-12 max-w-full border-l-4 border-transparent'
 
 function CaptionText({ color = 'secondary', ...textProps }) {
   return (
@@ -12,7 +17,8 @@ function CaptionText({ color = 'secondary', ...textProps }) {
       color={color}
       isTabular
       numberOfLines={1}
-      maxFontSizeMultiplier={1.15}
+      maxFontSizeMultiplier={1.1}
+      style={TEXT_STYLE}
       {...textProps}
     />
   )
@@ -28,7 +34,7 @@ export const PlotCaption = memo(function PlotCaption({ caption, axisTitle, actio
       {axisTitle ? <CaptionText>{axisTitle}</CaptionText> : null}
       <View pointerEvents="box-none" className={axisTitle ? 'flex-1 items-end' : 'items-end'}>
         {action ? (
-          <Touchable isFlat aria-label={action} onPress={onAction} className="h-12 max-w-full pl-1">
+          <Touchable isFlat aria-label={action} onPress={onAction} className={ACTION_CLASS}>
             <View className="flex-row items-center gap-0.5">
               <CaptionText color="accentText" className="shrink">
                 {action}

@@ -52,12 +52,13 @@ export function SpectrumPanel(props) {
 
   const lsrCorrectionKmPerS = isZoomedToHydrogenLine(viewport) ? props.lsrCorrectionKmPerS : null
   const hasTopAxis = lsrCorrectionKmPerS !== null
+  const hasCaption = hasTopAxis || Boolean(caption)
   const waterfallView = waterfall?.view ?? null
   const waterfallFraction = waterfallView ? waterfall.heightFraction : 0
   const hasRightAxis = waterfallView !== null && isDriftScan(session)
   const { plotArea, waterfallArea, touchArea } = useMemo(
-    () => computeSignalLayout(size, { waterfallFraction, hasTopAxis, hasRightAxis }),
-    [size, waterfallFraction, hasTopAxis, hasRightAxis]
+    () => computeSignalLayout(size, { waterfallFraction, hasCaption, hasTopAxis, hasRightAxis }),
+    [size, waterfallFraction, hasCaption, hasTopAxis, hasRightAxis]
   )
 
   const { isCurrent, minDurationMs, selectedTimeMs } = waterfall ?? {}

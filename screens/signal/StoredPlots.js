@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { AppText } from '../../components/AppText.js'
-import { formatElapsedTime, formatTimeWithSeconds } from '../../domain/journal/formatTime.js'
+import { formatTimeWithSeconds } from '../../domain/journal/formatTime.js'
 import { getSessionPosition } from '../../domain/sky/sessionSky.js'
+import { isBurstSession } from '../../domain/spectrum/burstEvents.js'
 import { createSpectrumView } from '../../domain/spectrum/display/spectrumView.js'
 import { isZoomedToHydrogenLine } from '../../domain/spectrum/display/viewport.js'
-import { getRowSpectrum, isBurstSession } from '../../domain/spectrum/display/waterfallView.js'
+import { getRowSpectrum } from '../../domain/spectrum/display/waterfallView.js'
+import { useIsLandscape } from '../../hooks/useIsLandscape.js'
 import { useLibraryStore } from '../../hooks/useStores.js'
 import { FrequencyCursorBar, TimeCursorBar } from './CursorBars.js'
-import { formatPointing } from './formatSignal.js'
+import { formatIntegrationTime, formatPointing } from './formatSignal.js'
 import { TextAction } from './PlotBar.js'
 import { PlotFrame } from './PlotFrame.js'
 import { PowerPanel } from './PowerPanel.js'
@@ -22,9 +24,9 @@ import { useSmoothing } from './useSmoothing.js'
 import { getFitAction } from './useViewport.js'
 
 export const PLOT_STYLE = { height: 196 }
-const WATERFALL_PLOT_STYLE = { height: 380 }
-const LINE_WATERFALL_FRACTION = 0.58
-const BURST_WATERFALL_FRACTION = 0.7
+const WATERFALL_HEIGHTS = { portrait: 380, landscape: 240 }
+const LINE_WATERFALL_FRACTION = 0.54
+const BURST_WATERFALL_FRACTION = 0.66
 
 function HintBar({ hint, children }) {
   return (
@@ -72,6 +74,7 @@ export function StoredSpectrumPlot({ source, view, lineViewport, ...panelProps }
   const { session, candidates, viewportControl } = panelProps
   const { t } = useTranslation('plots')
   const masks = useLibraryStore((state) => state.masks)
+  const waterfallHeight = WATERFALL_HEIGHTS[useIsLandscape() ? 'landscape' : 'portrait']
   const smoothing = useSmoothing()
   const [cursorMHz, setCursorMHz] = useState(null)
   const [touchedTimeMs, setTouchedTimeMs] = useState(null)
@@ -112,9 +115,7 @@ export function StoredSpectrumPlot({ source, view, lineViewport, ...panelProps }
     }
     if (sessionView !== 'average') return {}
     return {
-      caption: t('integrationTime', {
-        duration: formatElapsedTime(source.getIntegrationSeconds()),
-      }),
+      caption: formatIntegrationTime(t, source),
       action: getSmoothingLabel(t, spectrumView),
       onAction: smoothing.toggleBar,
     }
@@ -153,7 +154,7 @@ export function StoredSpectrumPlot({ source, view, lineViewport, ...panelProps }
     : LINE_WATERFALL_FRACTION
   return (
     <>
-      <PlotFrame style={hasWaterfall ? WATERFALL_PLOT_STYLE : PLOT_STYLE}>
+      <PlotFrame style={hasWaterfall ? { height: waterfallHeight } : PLOT_STYLE}>
         {(size) => (
           <SpectrumPanel
             {...panelProps}

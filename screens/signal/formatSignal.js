@@ -1,4 +1,5 @@
 import { formatNumber, formatSignedNumber } from '../../domain/journal/formatNumber.js'
+import { formatDuration } from '../../domain/journal/formatTime.js'
 import { formatDeclination, formatRightAscension } from '../../domain/sky/coordinates.js'
 import { convertFrequencyToVelocity } from '../../domain/sky/velocity.js'
 
@@ -25,6 +26,10 @@ export function formatBandwidth(t, widthMHz) {
   if (widthMHz >= 1) return t('values.frequency', { value: formatNumber(widthMHz) })
   const widthKHz = 1000 * widthMHz
   return t('values.kilohertz', { value: formatNumber(widthKHz, widthKHz < 1 ? 1 : 0) })
+}
+
+export function formatIntegrationTime(t, source) {
+  return t('integrationTime', { duration: formatDuration(source.getIntegrationSeconds()) })
 }
 
 export function formatPointing(t, { raDeg, decDeg }) {

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next'
 
 import { renderSessionImage } from '../../components/plots/sessionImage.js'
 import { usePlotFonts } from '../../components/plots/usePlotFonts.js'
-import { formatDate, formatDuration, formatTime } from '../../domain/journal/formatTime.js'
+import { formatDate, formatTime } from '../../domain/journal/formatTime.js'
 import { getSessionLsrCorrection } from '../../domain/sky/sessionSky.js'
 import { sortCandidates } from '../../domain/spectrum/display/candidateOrder.js'
 import { isDriftScan } from '../../domain/spectrum/display/rightAscensionTicks.js'
 import { createStoredSource } from '../../domain/spectrum/storedSource.js'
 import { useLibraryStore } from '../../hooks/useStores.js'
-import { formatPointing, joinParts } from './formatSignal.js'
+import { formatIntegrationTime, formatPointing, joinParts } from './formatSignal.js'
 import { describeCandidate } from './useCandidateDescription.js'
 
 function describeFindings(t, { candidates, events, lsrCorrectionKmPerS }) {
@@ -29,7 +29,7 @@ function createCaption(t, { session, endUT, source, ...findings }) {
       t('values.time', { value: `${formatTime(startUT)}–${formatTime(endUT)}` }),
       t(isDriftScan(session) ? 'image.driftPointing' : 'image.pointing', { pointing })
     ),
-    plotTitle: t('image.average', { duration: formatDuration(source.getIntegrationSeconds()) }),
+    plotTitle: formatIntegrationTime(t, source),
     footer: describeFindings(t, findings),
   }
 }

@@ -1,42 +1,69 @@
-import { useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 
 import {
   constrainViewport,
+  interpolateViewport,
   panViewport,
   zoomViewport,
 } from '../../domain/spectrum/display/viewport.js'
+import { useReducedMotion } from '../../hooks/useReducedMotion.js'
+
+const TRANSITION_FRAME_COUNT = 12
+
+const getTarget = ({ requested }, limits) => constrainViewport(requested ?? limits.bounds, limits)
+
+function getVisibleViewport(state, limits) {
+  const target = getTarget(state, limits)
+  if (state.framesLeft === 0) return target
+  const easedProgress = 1 - (state.framesLeft / TRANSITION_FRAME_COUNT) ** 2
+  return interpolateViewport(state.origin, target, easedProgress)
+}
 
 /**
  * The visible part of an axis from `min` to `max`, and the functions that move it. While the whole
- * axis is visible, the viewport follows `min` and `max` as they change.
+ * axis is visible, the viewport follows `min` and `max` as they change. `showRange` and `showAll`
+ * zoom over a few frames, or at once with Reduce Motion.
  */
 export function useViewport({ min, max, minWidth, initialViewport = null }) {
-  const [requestedViewport, setRequestedViewport] = useState(initialViewport)
+  const [state, setState] = useState({ requested: initialViewport, origin: null, framesLeft: 0 })
   const limits = useMemo(() => ({ bounds: [min, max], minWidth }), [min, max, minWidth])
+  const transitionFrameCount = useReducedMotion() ? 0 : TRANSITION_FRAME_COUNT
+
+  useEffect(() => {
+    if (state.framesLeft === 0) return undefined
+    const requestId = requestAnimationFrame(() =>
+      setState((current) => ({ ...current, framesLeft: Math.max(0, current.framesLeft - 1) }))
+    )
+    return () => cancelAnimationFrame(requestId)
+  }, [state])
 
   const actions = useMemo(() => {
-    const moveViewport = (getNext) =>
-      setRequestedViewport((current) => {
-        const next = getNext(constrainViewport(current ?? limits.bounds, limits))
-        return next === limits.bounds ? null : next
+    const moveViewport = (getNext, framesLeft = 0) =>
+      setState((current) => {
+        const origin = getVisibleViewport(current, limits)
+        const next = constrainViewport(getNext(origin), limits)
+        return { requested: next === limits.bounds ? null : next, origin, framesLeft }
       })
+    const showRange = (range) => moveViewport(() => range, transitionFrameCount)
     return {
       zoomBy: (factor, focusFraction) =>
         moveViewport((current) => zoomViewport(current, factor, focusFraction, limits)),
       panBy: (fraction) => moveViewport((current) => panViewport(current, fraction, limits)),
-      showRange: (range) => moveViewport(() => constrainViewport(range, limits)),
-      showAll: () => setRequestedViewport(null),
+      showRange,
+      showAll: () => showRange(limits.bounds),
     }
-  }, [limits])
+  }, [limits, transitionFrameCount])
 
   return useMemo(() => {
-    const viewport = constrainViewport(requestedViewport ?? limits.bounds, limits)
+    const target = getTarget(state, limits)
+    const tolerance = 0.002 * (target[1] - target[0])
     const isShowing = (range) =>
       constrainViewport(range, limits).every(
-        (edge, index) => Math.abs(edge - viewport[index]) < 0.002 * (viewport[1] - viewport[0])
+        (edge, index) => Math.abs(edge - target[index]) < tolerance
       )
+    const viewport = getVisibleViewport(state, limits)
     return { ...actions, viewport, isShowing, isShowingAll: isShowing(limits.bounds) }
-  }, [actions, limits, requestedViewport])
+  }, [actions, limits, state])
 }
 
 const MIN_FREQUENCY_WIDTH_MHZ = 0.05

@@ -1,5 +1,7 @@
 // A trace is `{ minDb, maxDb }`: the extreme levels in equal columns across a viewport.
 
+import { maxIndex } from 'd3-array'
+
 import { computePixelColumns } from '../pixelColumns.js'
 import { computeQuantile } from '../statistics.js'
 
@@ -24,14 +26,14 @@ function getColumnIndex(trace, [min, max], value) {
   return Math.floor(((value - min) / (max - min)) * trace.maxDb.length)
 }
 
-/** The highest level within `radius` columns of `value`, or NaN where the trace has none. */
-export function getTraceLevel(trace, viewport, value, radius = 0) {
-  const columnIndex = getColumnIndex(trace, viewport, value)
-  let levelDb = NaN
-  for (let index = columnIndex - radius; index <= columnIndex + radius; index++) {
-    if (trace.maxDb[index] > levelDb || Number.isNaN(levelDb)) levelDb = trace.maxDb[index] ?? NaN
-  }
-  return levelDb
+/** The highest column from `from` to `to` on the axis, as `{ value, levelDb }`, or null if none. */
+export function findTracePeak(trace, viewport, from, to) {
+  const firstIndex = Math.max(0, getColumnIndex(trace, viewport, from))
+  const endIndex = Math.max(0, getColumnIndex(trace, viewport, to) + 1)
+  const offset = maxIndex(trace.maxDb.subarray(firstIndex, endIndex))
+  if (offset < 0) return null
+  const columnIndex = firstIndex + offset
+  return { value: getColumnValue(trace, viewport, columnIndex), levelDb: trace.maxDb[columnIndex] }
 }
 
 /** Returns `[firstIndex, lastIndex]` for each run of values that are not NaN. */
@@ -82,12 +84,12 @@ export function measureTrace(trace, viewport, masks = [], marginMHz = 0) {
 
 /**
  * As measureTrace, for a spectrum. The skirts of the passband fall by more than any line rises, so
- * the lowest columns may take at most half of the extent.
+ * the lowest columns may take at most a third of the extent.
  */
 export function measureSpectrumTrace(trace, viewport, masks, marginMHz) {
   const measurement = measureTrace(trace, viewport, masks, marginMHz)
   if (!measurement) return null
   const [minDb, maxDb] = measurement.extent
   const floorDb = Math.min(maxDb, computeQuantile(trace.minDb, SKIRT_QUANTILE))
-  return { ...measurement, extent: [Math.max(minDb, 2 * floorDb - maxDb), maxDb] }
+  return { ...measurement, extent: [Math.max(minDb, floorDb - (maxDb - floorDb) / 2), maxDb] }
 }

@@ -36,6 +36,14 @@ export function panViewport([min, max], fraction, limits) {
   return constrainViewport([min - shift, max - shift], limits)
 }
 
+/** The viewport at `progress` (0 to 1) of a zoom from `from` to `to`, at an even rate of magnification. */
+export function interpolateViewport(from, to, progress) {
+  const widthRatio = (to[1] - to[0]) / (from[1] - from[0])
+  const isPan = Math.abs(widthRatio - 1) < 1e-6
+  const fraction = isPan ? progress : (widthRatio ** progress - 1) / (widthRatio - 1)
+  return from.map((edge, index) => edge + fraction * (to[index] - edge))
+}
+
 /** The viewport that shows the whole hydrogen profile around a line at `observedMHz`. */
 export function getLineViewport(observedMHz) {
   const centerMHz = (observedMHz + HYDROGEN_REST_MHZ) / 2

@@ -1,3 +1,4 @@
+import { isBurstSession } from '../burstEvents.js'
 import { convertDbToPower, convertPowerToDb } from '../decibels.js'
 import { reduceToColumns } from '../waterfallColumns.js'
 import { computeColorIndexes } from './waterfallPixels.js'
@@ -7,10 +8,6 @@ import { computeRowExcess, createBurstScale, createLineScale } from './waterfall
 // Bursts need the time resolution, and lines need the averaging.
 const BURST_ROW_COUNT = 240
 const LINE_ROW_COUNT = 160
-
-export function isBurstSession({ presetKind }) {
-  return presetKind === 'solar' || presetKind === 'planetary'
-}
 
 /** The level of `reference` in each waterfall column, or null when it covers none of them. */
 export function reduceReferenceToColumns(reference, columnEdgesMHz) {

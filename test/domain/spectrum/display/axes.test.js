@@ -47,7 +47,7 @@ describe('viewport', () => {
     expect(max).toBeCloseTo(1420.025)
   })
 
-  test('any sequence of pinches and drags stays inside the limits', () => {
+  test('any sequence of pinches and drags stays inside the limits', async () => {
     const createNumber = (min, max) => fc.double({ min, max, noNaN: true })
     const gesture = fc.tuple(createNumber(0.01, 100), createNumber(0, 1), createNumber(-3, 3))
     const checkLimits = (gestures) => {
@@ -58,7 +58,7 @@ describe('viewport', () => {
       )
       return min >= 1400 && max <= 1440 + 1e-9 && max - min >= limits.minWidth - 1e-9
     }
-    fc.assert(fc.property(fc.array(gesture), checkLimits), { seed: SEED })
+    await fc.assert(fc.property(fc.array(gesture), checkLimits), { seed: SEED })
   })
 
   test('getSignalViewport is the covered range without an integrated line', () => {
@@ -131,13 +131,13 @@ describe('ticks', () => {
     expect(getLabels(createNumberTicks(scaleLinear(domain, [0, 300]), 66))).toEqual(expectedLabels)
   })
 
-  test('createNumberTicks never puts ticks closer than the spacing', () => {
+  test('createNumberTicks never puts ticks closer than the spacing', async () => {
     const checkSpacing = (widthMHz) => {
       const ticks = createNumberTicks(scaleLinear([100, 100 + widthMHz], [0, 300]), 66)
       return ticks.slice(1).every(({ position }, index) => position - ticks[index].position > 65.9)
     }
     const width = fc.double({ min: 0.05, max: 1400, noNaN: true })
-    fc.assert(fc.property(width, checkSpacing), { seed: SEED })
+    await fc.assert(fc.property(width, checkSpacing), { seed: SEED })
   })
 
   test('createTimeTicks labels round UT across midnight', () => {
