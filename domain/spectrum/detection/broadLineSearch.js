@@ -36,6 +36,15 @@ const BASELINE_TERMS = ALL_CELLS.map((cell) =>
   computePowers(getCellOffsetMHz(cell), BASELINE_DEGREE)
 )
 
+const computeRootMeanSquare = (values) =>
+  Math.sqrt(computeDotProduct(values, values) / values.length)
+
+function listSearchedCells(cells) {
+  return cells
+    .slice(ANCHOR_CELL_COUNT, -ANCHOR_CELL_COUNT)
+    .filter((cell) => Math.abs(getCellOffsetMHz(cell)) <= LINE_WINDOW_MHZ)
+}
+
 function fitBaseline(levelsDb, baselineCells) {
   const { coefficients, covariance } = fitLeastSquares(
     baselineCells.map((cell) => BASELINE_TERMS[cell]),
@@ -49,7 +58,10 @@ function fitBaseline(levelsDb, baselineCells) {
 }
 
 // Starts from the cells outside the search, then adds those inside that show no emission.
-function fitClippedBaseline({ levelsDb, cells }, isSearched) {
+function fitClippedBaseline({ levelsDb, cells }) {
+  const searchedCells = listSearchedCells(cells)
+  const isSearched = (cell) =>
+    cell >= searchedCells[0] && cell <= searchedCells[searchedCells.length - 1]
   const isNearEnd = (index) => Math.min(index, cells.length - 1 - index) < UNCLIPPED_CELL_COUNT
   const outerCells = cells.filter((cell) => !isSearched(cell))
   let baseline = fitBaseline(levelsDb, outerCells)
@@ -73,18 +85,17 @@ function computeBaselineVariance({ covariance }, cell) {
   return computeDotProduct(terms, weightedTerms)
 }
 
-function findSignificantPeaks({ cells, noiseDb }, baseline, searchedCells, smoothingMHz) {
+function findSignificantPeaks({ cells, noiseDb }, baseline, smoothingMHz) {
   const { baselineCells, excessDb } = baseline
   const smoothedDb = smoothCells(excessDb, smoothingMHz)
   const baselineDb = baselineCells.map((cell) => smoothedDb[cell])
-  const structureDb =
-    STRUCTURE_FACTOR * Math.sqrt(computeDotProduct(baselineDb, baselineDb) / baselineDb.length)
+  const structureDb = STRUCTURE_FACTOR * computeRootMeanSquare(baselineDb)
   const smoothingVariance = CELL_WIDTH_MHZ / (KERNEL_WIDTH_FACTOR * smoothingMHz)
   const troughDb =
     -Math.min(...cells.map((cell) => smoothedDb[cell])) -
     TROUGH_NOISE_SIGMA * noiseDb * Math.sqrt(smoothingVariance)
 
-  return findPeakCells(smoothedDb, searchedCells)
+  return findPeakCells(smoothedDb, listSearchedCells(cells))
     .filter((cell) => troughDb < MAX_TROUGH_FRACTION * smoothedDb[cell])
     .map((cell) => {
       const variance = smoothingVariance + computeBaselineVariance(baseline, cell)
@@ -112,18 +123,17 @@ function isDistinctFromPassband({ cells, hasReference }, line) {
   )
 }
 
+/** The root mean square, in dB, of the cells without emission about their baseline. */
+export function measureBaselineScatter(profile) {
+  const { baselineCells, excessDb } = fitClippedBaseline(profile)
+  return computeRootMeanSquare(baselineCells.map((cell) => excessDb[cell]))
+}
+
 /** Returns the measured line whose peak is highest and least affected by spikes, or null. */
 export function searchBroadLine(profile) {
-  const { cells } = profile
-  const searchedCells = cells
-    .slice(ANCHOR_CELL_COUNT, -ANCHOR_CELL_COUNT)
-    .filter((cell) => Math.abs(getCellOffsetMHz(cell)) <= LINE_WINDOW_MHZ)
-  const isSearched = (cell) =>
-    cell >= searchedCells[0] && cell <= searchedCells[searchedCells.length - 1]
-  const baseline = fitClippedBaseline(profile, isSearched)
-
+  const baseline = fitClippedBaseline(profile)
   for (const smoothingMHz of SMOOTHING_WIDTHS_MHZ) {
-    const [bestLine] = findSignificantPeaks(profile, baseline, searchedCells, smoothingMHz)
+    const [bestLine] = findSignificantPeaks(profile, baseline, smoothingMHz)
       .map((peak) => measureLine(profile, peak))
       .filter((line) => line !== null && isDistinctFromPassband(profile, line))
       .sort((left, right) => right.cleanStrengthDb - left.cleanStrengthDb)

@@ -7,6 +7,7 @@ import { ALL_CELLS, CELL_WIDTH_MHZ, getCellOffsetMHz } from './cells.js'
 import { computeProfile, selectSegments } from './lineProfile.js'
 import { applyMaskLimits } from './masks.js'
 import { searchNarrowLine } from './narrowLineSearch.js'
+import { searchOnNominalPassband } from './nominalPassband.js'
 
 // Wider bins cannot tell a 100 kHz line from a carrier.
 const MAX_STEP_MHZ = 0.025
@@ -64,6 +65,10 @@ export function detectHydrogenLine({ average, reference, masks }) {
     ? applyReference(uncorrectedProfile, computeProfile(reference, limitedMasks))
     : uncorrectedProfile
 
-  const line = searchBroadLine(profile) ?? searchNarrowLine(profile)
+  const isSingleUncorrectedBand = !profile.hasReference && segments.length === 1
+  const line =
+    searchBroadLine(profile) ??
+    (isSingleUncorrectedBand ? searchOnNominalPassband(profile, segments[0]) : null) ??
+    searchNarrowLine(profile)
   return line ? { status: 'found', line: describeLine(line) } : { status: 'none' }
 }

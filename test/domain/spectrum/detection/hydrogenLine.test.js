@@ -74,6 +74,11 @@ describe('detectHydrogenLine finds a line', () => {
     expectLineAt(detectLine(average, { reference }))
   })
 
+  test('of 1.3 dB that is as wide as the ripple, without a reference', () => {
+    const shapes = [createLine(1.3, 0.3), createRtlSdrPassband({ centerMHz: 1420.406 })]
+    expectLineAt(detectLine(createAverage({ shapes })))
+  })
+
   test('when the reference covers other frequencies', () => {
     const reference = createAverage({ centerMHz: 610 })
     expectLineAt(detectLine(createAverage({ shapes: [createLine()] }), { reference }))
