@@ -5,7 +5,7 @@ export default {
   formats: {
     png: { title: 'Picture', subtitle: 'The plot with a caption' },
     csv: { title: 'Table', subtitle: 'For a spreadsheet or a script' },
-    fits: { title: 'FITS file', subtitle: 'For astropy and other astronomy software' },
+    fits: { title: 'FITS file', subtitle: 'For astronomy software' },
   },
   formatLabel: 'Share as {{format}}',
   notes: {

@@ -35,7 +35,7 @@ function FormatRow({ format, isBusy, isDisabled, onPress }) {
       trailing={<Badge label={formatName} />}
       aria-label={t('formatLabel', { format: formatName })}
       aria-busy={isBusy}
-      isDisabled={isDisabled}
+      disabled={isDisabled}
       onPress={onPress}
     />
   )
@@ -50,8 +50,9 @@ export function ShareFormats({ sharedSpectrum }) {
   const renderPlotImage = useSessionPlotImage()
   const { session, segments, integrationSeconds } = sharedSpectrum
 
-  const shareFormat = (format) =>
+  function shareFormat(format) {
     shareFile(format, { dialogTitle: session.targetName, renderPlotImage })
+  }
 
   return (
     <>
