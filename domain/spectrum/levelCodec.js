@@ -17,8 +17,8 @@ export function* encodeFloatLevels(levelsDb) {
   const bytes = viewBytes(levelsDb)
   let text = ''
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+    if (offset > 0) yield
     text += base64.fromByteArray(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT))
-    yield
   }
   return text
 }

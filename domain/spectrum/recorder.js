@@ -87,7 +87,11 @@ export function createRecorder({
 
   function refreshLineSearch(timeMs) {
     if (!isLineSearchStale || integrator.getTunings().length === 0) return
-    const { status, line } = searchHydrogenLine(integrator, { reference, referenceSpectrum, masks })
+    const { status, line } = searchHydrogenLine(integrator.getTunings(), {
+      reference,
+      referenceSpectrum,
+      masks,
+    })
     candidates = updateIntegratedCandidate(candidates, { session, detectedLine: line, timeMs })
     lineSearchStatus = status
     isLineSearchStale = false

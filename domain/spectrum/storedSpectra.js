@@ -13,6 +13,7 @@ import {
 import { limitResolution } from './limitResolution.js'
 import { createRowFromLevels } from './timeGrid.js'
 
+const BINS_PER_STEP = 4096
 const ROWS_PER_STEP = 16
 const MAX_STORED_EDGE_COUNT = 1024
 
@@ -35,8 +36,13 @@ function copySegments(integrations, computeSegment) {
 
 function* encodeSegments(segments) {
   const storedSegments = []
+  let binCount = 0
   for (const segment of segments) {
     storedSegments.push({ ...segment, powerDb: yield* encodeFloatLevels(segment.powerDb) })
+    binCount += segment.binCount
+    if (binCount < BINS_PER_STEP) continue
+    binCount = 0
+    yield
   }
   return storedSegments
 }

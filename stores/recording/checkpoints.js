@@ -47,18 +47,21 @@ export function createCheckpoints({ sessionId, recorder, journalStore }) {
     stepTimer = null
   }
 
-  /** Encodes one step on each timer, so that frames and touches are handled in between. */
+  function* writeSpectra() {
+    getJournal().checkpointSession(sessionId, { sparkline: recorder.createSparkline() })
+    yield
+    const spectra = yield* recorder.encodeSpectra()
+    getJournal().saveSpectra(sessionId, spectra)
+  }
+
+  /** Runs one step on each timer, so that frames and touches are handled in between. */
   function saveSpectraInSteps(timeMs) {
-    cancelSteps()
+    if (stepTimer !== null) return
     lastSpectraMs = timeMs
     hasUnsavedSpectra = false
-    const steps = recorder.encodeSpectra()
+    const steps = writeSpectra()
     function runStep() {
-      const { done, value } = steps.next()
-      stepTimer = done ? null : setTimeout(runStep, 0)
-      if (!done) return
-      getJournal().saveSpectra(sessionId, value)
-      getJournal().checkpointSession(sessionId, { sparkline: recorder.createSparkline() })
+      stepTimer = steps.next().done ? null : setTimeout(runStep, 0)
     }
     stepTimer = setTimeout(runStep, 0)
   }

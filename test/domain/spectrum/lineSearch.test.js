@@ -68,6 +68,14 @@ test.each(RETUNES)('a retune from %d to %d MHz gives no false line', (...centers
   expect(findIntegratedCandidate(recorder)).toBeUndefined()
 })
 
+test('frames whose grid moves slightly each time are averaged together', () => {
+  const frames = Array.from({ length: 20 }, (_, index) => {
+    const [frame] = createTunedFrames(1420.2 + 0.002 * index, { lineDb: index === 0 ? 0 : 0.5 })
+    return frame
+  })
+  expectLine(recordFrames(frames))
+})
+
 test('a line is found in a sweep sent as one frame for each hop', () => {
   expectLine(recordFrames(createSweeps([1415.4, 1417.8, 1420.2, 1422.6], { lineDb: 0.5 })))
 })
