@@ -21,17 +21,13 @@ export function findReferenceOnGrid(references, grid) {
 /** Averages measurements from the frame monitor into a Reference. */
 export function createReferenceCapture() {
   const integrator = createIntegrator()
-  let frameCount = 0
 
   return {
-    addMeasurement({ frame, durationMs }) {
-      integrator.addFrame(frame, durationMs)
-      frameCount += 1
-    },
-    getProgress: () => ({ frameCount, integrationSeconds: integrator.getIntegrationSeconds() }),
+    addMeasurement: ({ frame, durationMs }) => integrator.addFrame(frame, durationMs),
+    getIntegrationSeconds: integrator.getIntegrationSeconds,
     /** Returns null when no frame was captured. */
     createReference(timeMs) {
-      if (frameCount === 0) return null
+      if (integrator.getTunings().length === 0) return null
       return {
         id: createId(),
         capturedUT: toIsoString(timeMs),

@@ -8,8 +8,8 @@ export default {
   stepsSummary: 'Three steps: point down, capture, point back',
   stepSummary: 'Step {{number}} of 3: {{label}}',
   details: {
-    recent: 'Captured just now, averaged for {{duration}}.',
-    older: 'Captured {{age}} ago, averaged for {{duration}}.',
+    recent: 'Captured just now, {{duration}} long.',
+    older: 'Captured {{age}} ago, {{duration}} long.',
   },
   inUse: { title: 'Reference in use', action: 'Remove' },
   retuned: {
@@ -18,7 +18,7 @@ export default {
   },
   earlier: {
     title: 'An earlier reference fits this tuning',
-    message: '{{details}} Use it only if the gain and cabling are the same.',
+    message: '{{details}}\nUse it only if the gain and cabling are the same.',
     action: 'Use it',
   },
   aiming: {

@@ -12,6 +12,7 @@ import { ReferenceNotices } from './ReferenceNotices.js'
 import { ReferenceSteps } from './ReferenceSteps.js'
 
 const DOUBLE_TAP_GUARD_MS = 600
+const MIN_CAPTURE_SECONDS = 1
 
 function Overview() {
   const { t } = useTranslation('reference')
@@ -63,7 +64,9 @@ function StepButtons({ step, onEnd }) {
   const { t } = useTranslation('reference')
   const actions = useStores().recordingStore.getState()
   const hasReference = useRecordingStore((state) => state.reference !== null)
-  const hasFrames = useRecordingStore((state) => state.referenceCapture?.frameCount > 0)
+  const canFinish = useRecordingStore(
+    (state) => state.referenceCapture?.integrationSeconds >= MIN_CAPTURE_SECONDS
+  )
   if (!step) {
     const label = t(hasReference ? 'captureAgain' : 'capture')
     return <Button label={label} onPress={actions.beginReference} className="flex-1" />
@@ -76,7 +79,7 @@ function StepButtons({ step, onEnd }) {
     capturing: {
       onCancel: actions.cancelReferenceCapture,
       onPress: actions.finishReferenceCapture,
-      isDisabled: !hasFrames,
+      isDisabled: !canFinish,
     },
   }[step]
   return (

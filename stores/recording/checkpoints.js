@@ -68,15 +68,15 @@ export function createCheckpoints({ sessionId, recorder, journalStore }) {
 
   /** Writes everything now, and `sessionChanges` last. Resolves when the writes were attempted. */
   function saveAll(timeMs, sessionChanges) {
-    const isSpectraWriteNeeded = hasUnsavedSpectra || stepTimer !== null
-    cancelSteps()
-    if (!isSpectraWriteNeeded) return saveCounters(timeMs, sessionChanges)
-    lastSpectraMs = timeMs
-    hasUnsavedSpectra = false
-    return Promise.all([
-      getJournal().saveSpectra(sessionId, runAllSteps(recorder.encodeSpectra())),
-      saveCounters(timeMs, { sparkline: recorder.createSparkline(), ...sessionChanges }),
-    ])
+    const writes = []
+    if (hasUnsavedSpectra || stepTimer !== null) {
+      cancelSteps()
+      lastSpectraMs = timeMs
+      hasUnsavedSpectra = false
+      writes.push(getJournal().saveSpectra(sessionId, runAllSteps(recorder.encodeSpectra())))
+    }
+    writes.push(saveCounters(timeMs, { sparkline: recorder.createSparkline(), ...sessionChanges }))
+    return Promise.all(writes)
   }
 
   return {

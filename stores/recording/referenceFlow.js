@@ -28,15 +28,13 @@ export function createReferenceFlow({ clock, onStepChange }) {
   return {
     isOpen: () => step !== null,
 
-    /** `{ step, isCaptured, frameCount, integrationSeconds, targetSeconds }`, or null outside the flow. */
+    /** `{ step, isCaptured, integrationSeconds, targetSeconds }`, or null outside the flow. */
     getState: () =>
       step && {
         step,
         isCaptured,
-        frameCount: 0,
-        integrationSeconds: 0,
+        integrationSeconds: capture?.getIntegrationSeconds() ?? 0,
         targetSeconds: REFERENCE_CAPTURE_SECONDS,
-        ...capture?.getProgress(),
       },
 
     addMeasurement(measurement) {
@@ -45,7 +43,7 @@ export function createReferenceFlow({ clock, onStepChange }) {
       const { previousMs, timeMs } = measurement
       if ((previousMs ?? timeMs) < captureStartMs && captureStartMs <= timeMs) return
       capture.addMeasurement(measurement)
-      if (capture.getProgress().integrationSeconds >= REFERENCE_CAPTURE_SECONDS) finishCapture()
+      if (capture.getIntegrationSeconds() >= REFERENCE_CAPTURE_SECONDS) finishCapture()
     },
 
     begin() {
