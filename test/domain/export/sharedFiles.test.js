@@ -35,7 +35,7 @@ test('a 1420.546 MHz peak seen from Munich is at +5.7 km/s in both files', () =>
   expect(readAxis(images[0], 'V')[peakIndex]).toBeCloseTo(rows[peakIndex].velocity_lsr_km_s, 2)
 })
 
-test('the FITS axes and levels equal those of the CSV for any segments', () => {
+test('the FITS axes and levels equal those of the CSV for any segments', async () => {
   const segmentArbitrary = fc.record({
     gapBinCount: fc.constantFrom(0, 3, 0.4, 5000),
     stepMHz: fc.constantFrom(0.0024414062, 2.4 / 131_072, 3.6289267016),
@@ -56,7 +56,7 @@ test('the FITS axes and levels equal those of the CSV for any segments', () => {
     expect(Math.max(...errorsHz)).toBeLessThan(0.001)
     expect(images.flatMap(({ values }) => values)).toEqual(rows.map((row) => row.power_db ?? NaN))
   })
-  fc.assert(property, { seed: 1420, numRuns: 60 })
+  await fc.assert(property, { seed: 1420, numRuns: 60 })
 })
 
 test('hops on one grid become one image, with an empty cell for each missing bin', () => {

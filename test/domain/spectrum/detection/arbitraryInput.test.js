@@ -33,7 +33,7 @@ const averageArbitrary = fc
   })
   .map(createAverage)
 
-test('detectHydrogenLine returns only finite values for any average and reference', () => {
+test('detectHydrogenLine returns only finite values for any average and reference', async () => {
   const property = fc.property(
     averageArbitrary,
     fc.option(averageArbitrary),
@@ -42,7 +42,7 @@ test('detectHydrogenLine returns only finite values for any average and referenc
       expect(isEveryValueFinite(line)).toBe(true)
     }
   )
-  fc.assert(property, { seed: 21, numRuns: 300 })
+  await fc.assert(property, { seed: 21, numRuns: 300 })
 })
 
 const frameRunArbitrary = fc.record({
@@ -53,7 +53,7 @@ const frameRunArbitrary = fc.record({
   frameCount: fc.integer({ min: 1, max: 12 }),
 })
 
-test('every burst has finite ordered limits and is closed, for any frames and clock', () => {
+test('every burst has finite ordered limits and is closed, for any frames and clock', async () => {
   const property = fc.property(fc.array(frameRunArbitrary, { minLength: 30 }), (frameRuns) => {
     const detector = createBurstDetector({ masks: [{ centerMHz: 100, widthMHz: 0.03 }] })
     let timeMs = 1e9
@@ -74,5 +74,5 @@ test('every burst has finite ordered limits and is closed, for any frames and cl
     }
     expect(openIds.size).toBe(0)
   })
-  fc.assert(property, { seed: 21, numRuns: 100 })
+  await fc.assert(property, { seed: 21, numRuns: 100 })
 })
