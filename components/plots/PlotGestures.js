@@ -9,7 +9,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler'
 
-import { clampValue } from '../../domain/spectrum/display/labelPlacement.js'
+import { clampValue } from '../../domain/spectrum/display/clampValue.js'
 
 // A drag must start sideways. One that starts up or down is left to the enclosing ScrollView.
 const DRAG_OFFSET = 8

@@ -1,9 +1,7 @@
 // Grid and axis labels around an area. A tick is `{ position, label, color? }`.
 
-import {
-  clampValue,
-  removeOverlappingLabels,
-} from '../../domain/spectrum/display/labelPlacement.js'
+import { clampValue } from '../../domain/spectrum/display/clampValue.js'
+import { removeOverlappingLabels } from '../../domain/spectrum/display/labelPlacement.js'
 import { drawPath, drawText, measureText } from './shapes.js'
 
 /** Height of one row of labels above or below an area. */

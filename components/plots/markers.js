@@ -1,6 +1,7 @@
 // Marks drawn over a plot: lines, bands, pinned labels and the cursor.
 
-import { clampValue, findLabelBox } from '../../domain/spectrum/display/labelPlacement.js'
+import { clampValue } from '../../domain/spectrum/display/clampValue.js'
+import { findLabelBox } from '../../domain/spectrum/display/labelPlacement.js'
 import { drawCircle, drawLine, drawRectangle, drawText, measureText } from './shapes.js'
 
 export const TAG_HEIGHT = 18

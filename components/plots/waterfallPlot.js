@@ -6,10 +6,8 @@ import {
   formatTimeWithSeconds,
   MS_PER_MINUTE,
 } from '../../domain/journal/formatTime.js'
-import {
-  clampValue,
-  removeOverlappingLabels,
-} from '../../domain/spectrum/display/labelPlacement.js'
+import { clampValue } from '../../domain/spectrum/display/clampValue.js'
+import { removeOverlappingLabels } from '../../domain/spectrum/display/labelPlacement.js'
 import { createRightAscensionTicks } from '../../domain/spectrum/display/rightAscensionTicks.js'
 import { createTimeTicks } from '../../domain/spectrum/display/ticks.js'
 import { drawYAxis } from './axes.js'

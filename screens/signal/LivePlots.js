@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { getWaterfallTimeRange } from '../../components/plots/waterfallPlot.js'
 import { formatFrequencyRange } from '../../domain/journal/formatNumber.js'
 import { MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
 import { isBurstSession } from '../../domain/spectrum/burstEvents.js'
@@ -25,6 +26,12 @@ const MAX_SWEEP_MS = 30_000
 const LINE_WATERFALL_FRACTION = 0.4
 const BURST_WATERFALL_FRACTION = 0.64
 const SMALL_COVERAGE_FRACTION = 0.3
+
+function isRecent(waterfallView, currentTimeMs) {
+  if (!waterfallView) return false
+  const [, endMs] = getWaterfallTimeRange(waterfallView.waterfall)
+  return currentTimeMs - endMs < MAX_SWEEP_MS
+}
 
 /** Explains a trace that fills only a small part of the viewport. Null for any other. */
 function describeCoverage(t, source, [minMHz, maxMHz]) {
@@ -96,7 +103,7 @@ export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...p
           heightFraction: isBurstSession(session)
             ? BURST_WATERFALL_FRACTION
             : LINE_WATERFALL_FRACTION,
-          isCurrent: session.status === 'recording' && currentTimeMs - timeMs < MAX_SWEEP_MS,
+          isCurrent: session.status === 'recording' && isRecent(waterfallView, currentTimeMs),
           minDurationMs: MS_PER_MINUTE,
         }}
         lsrCorrectionKmPerS={lsrCorrectionKmPerS}

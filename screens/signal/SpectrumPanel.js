@@ -73,6 +73,7 @@ export function SpectrumPanel(props) {
   const waterfallLayer = useWaterfallLayer({
     waterfallView,
     session,
+    events,
     area: waterfallArea,
     viewport,
     minDurationMs,
@@ -89,14 +90,25 @@ export function SpectrumPanel(props) {
       drawWaterfallPlot(painter, {
         ...shared,
         ...waterfallLayer,
-        events,
         isCurrent,
         selectedTimeMs,
       })
     },
-    // prettier-ignore
-    [viewport, masks, cursorMHz, t, plotArea, trace, dbRange, candidates, cursorDb,
-      lsrCorrectionKmPerS, waterfallLayer, events, isCurrent, selectedTimeMs]
+    [
+      viewport,
+      masks,
+      cursorMHz,
+      t,
+      plotArea,
+      trace,
+      dbRange,
+      candidates,
+      cursorDb,
+      lsrCorrectionKmPerS,
+      waterfallLayer,
+      isCurrent,
+      selectedTimeMs,
+    ]
   )
 
   const handleTouch = useStableCallback(({ y, fraction }) => {
@@ -119,8 +131,8 @@ export function SpectrumPanel(props) {
     lsrCorrectionKmPerS,
   })
   const waterfallSummary = useMemo(
-    () => waterfallLayer && summarizeWaterfall(t, { ...waterfallLayer, events }),
-    [t, waterfallLayer, events]
+    () => waterfallLayer && summarizeWaterfall(t, waterfallLayer),
+    [t, waterfallLayer]
   )
 
   return (

@@ -78,7 +78,7 @@ export function StoredSignalCard({ session, events, candidates }) {
   const { isLoading, source } = useStoredSource(session.id)
   const hasRecorded = session.peakMHz !== null
 
-  if (source?.getCoveredRange()) {
+  if (source?.getCoveredRange() && source.getSpectrum('average')?.length) {
     return <SignalCard session={session} events={events} candidates={candidates} source={source} />
   }
   if (isLoading && hasRecorded) return <LoadingCard />

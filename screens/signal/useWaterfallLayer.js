@@ -10,10 +10,11 @@ import { useTheme } from '../../components/ThemeProvider.js'
 import { useRightAscensionRange } from './useRightAscensionRange.js'
 
 /**
- * The options of drawWaterfallPlot that change only with the rows, the viewport or the theme, or
+ * The options of drawWaterfallPlot that change only with the rows, events, viewport or theme, or
  * null without a `waterfallView`.
  */
-export function useWaterfallLayer({ waterfallView, session, area, viewport, minDurationMs }) {
+export function useWaterfallLayer(options) {
+  const { waterfallView, session, events, area, viewport, minDurationMs } = options
   const theme = useTheme()
   const colorTable = useMemo(() => createThemeColorTable(theme), [theme])
   const width = area && Math.round(area.width)
@@ -32,8 +33,10 @@ export function useWaterfallLayer({ waterfallView, session, area, viewport, minD
     [waterfall, minDurationMs]
   )
   const raRangeDeg = useRightAscensionRange(session, timeRange)
-  return useMemo(
-    () => image && { area, image, waterfall, timeRange, raRangeDeg },
-    [area, image, waterfall, timeRange, raRangeDeg]
-  )
+  return useMemo(() => {
+    if (!image) return null
+    // A long session has hundreds of events, most of them older than the oldest row.
+    const recentEvents = events.filter(({ ut, endUT = ut }) => Date.parse(endUT) >= timeRange[0])
+    return { area, image, waterfall, timeRange, raRangeDeg, events: recentEvents }
+  }, [area, image, waterfall, timeRange, raRangeDeg, events])
 }

@@ -1,5 +1,7 @@
 // Collision handling for plot labels. Every coordinate is in pixels.
 
+import { clampValue } from './clampValue.js'
+
 function doIntervalsOverlap(first, second, gap) {
   return first.start < second.end + gap && second.start < first.end + gap
 }
@@ -24,10 +26,6 @@ function doBoxesOverlap(first, second) {
     first.y < second.y + second.height &&
     second.y < first.y + first.height
   )
-}
-
-export function clampValue(value, min, max) {
-  return Math.max(min, Math.min(max, value))
 }
 
 /**

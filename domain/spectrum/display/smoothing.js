@@ -45,9 +45,9 @@ function averageBlocks(segment, blockLength) {
 function computeWindowMedians(levelsDb, { binCount, stride }) {
   const radius = binCount >> 1
   const windowDb = new Float32Array(binCount)
-  const mediansDb = new Float32Array(Math.floor(levelsDb.length / stride))
+  const mediansDb = new Float32Array(Math.ceil(levelsDb.length / stride))
   for (let pointIndex = 0; pointIndex < mediansDb.length; pointIndex++) {
-    const centerIndex = pointIndex * stride + (stride >> 1)
+    const centerIndex = Math.min(levelsDb.length - 1, pointIndex * stride + (stride >> 1))
     const endIndex = Math.min(levelsDb.length, centerIndex + radius + 1)
     let count = 0
     for (let index = Math.max(0, centerIndex - radius); index < endIndex; index++) {
@@ -70,9 +70,10 @@ function averageNeighbors(levelsDb) {
   return averagedDb
 }
 
-function smoothSegment(segment, requestedBinCount) {
-  // One hop of a sweep can be shorter than the window.
-  const windowLength = Math.min(requestedBinCount, segment.powerDb.length | 1)
+function smoothSegment(segment, widthMHz) {
+  // One hop of a sweep can be shorter than the window. The length is odd, to have a centre.
+  const windowLength = Math.min(Math.round(widthMHz / segment.stepMHz), segment.powerDb.length) | 1
+  if (windowLength === 1) return segment
   const binCount = Math.min(windowLength, MAX_MEDIAN_LENGTH)
   const { startMHz, stepMHz, powerDb } = averageBlocks(segment, Math.round(windowLength / binCount))
   // An odd stride puts each point on the centre of a bin.
@@ -84,7 +85,7 @@ function smoothSegment(segment, requestedBinCount) {
   }
 }
 
-/** Smooths over an odd `binCount`. The result may have wider bins. A gap stays a gap. */
-export function smoothSpectrum(spectrum, binCount) {
-  return binCount === 1 ? spectrum : spectrum.map((segment) => smoothSegment(segment, binCount))
+/** Smooths over a window of `widthMHz`. The result may have wider bins. A gap stays a gap. */
+export function smoothSpectrum(spectrum, widthMHz) {
+  return spectrum.map((segment) => smoothSegment(segment, widthMHz))
 }

@@ -14,7 +14,7 @@ export function createSpectrumView(spectrum, { reference = null, smoothingBinCou
   const binCount = chooseSmoothingBinCount(smoothingBinCounts, smoothingBinCount, stepMHz)
   const difference = reference && subtractReference(spectrum, reference)
   return {
-    spectrum: smoothSpectrum(difference ?? spectrum, binCount),
+    spectrum: smoothSpectrum(difference ?? spectrum, binCount * stepMHz),
     stepMHz,
     smoothingBinCount: binCount,
     smoothingBinCounts,

@@ -2,7 +2,7 @@
 // Its limits are `{ bounds: [min, max], minWidth }`.
 
 import { HYDROGEN_REST_MHZ } from '../lineTable.js'
-import { clampValue } from './labelPlacement.js'
+import { clampValue } from './clampValue.js'
 
 // ±170 km/s, which holds nearly all Galactic hydrogen.
 const LINE_VIEW_HALF_WIDTH_MHZ = 0.8

@@ -1,6 +1,6 @@
 import { range } from 'd3-array'
 
-import { clampValue } from './labelPlacement.js'
+import { clampValue } from './clampValue.js'
 
 // A waterfall's row is the same array until it changes, so a finished group is averaged only once.
 const groupsByFirstRow = new WeakMap()

@@ -11,7 +11,7 @@ import { range } from 'd3-array'
 import { HYDROGEN_REST_MHZ, LINE_WINDOW_MHZ } from '../lineTable.js'
 import { computeMedian, computeQuantile, computeRobustSigma, selectRank } from '../statistics.js'
 import { isMasked } from '../detection/masks.js'
-import { clampValue } from './labelPlacement.js'
+import { clampValue } from './clampValue.js'
 import { computeSpectralBaseline } from './spectralBaseline.js'
 import { computeColumnMeans } from './waterfallRows.js'
 

@@ -17,7 +17,6 @@ import { press, renderApp } from '../../support/renderApp.js'
 
 const SPECTRUM = /spectrum/
 const WATERFALL = /^Waterfall from/
-const VELOCITY_AXIS_TITLE = 'LSR velocity, km/s'
 
 const hydrogenRecording = recordHydrogenSession()
 const solarRecording = recordSolarSession()
@@ -92,7 +91,7 @@ describe('a 6-hour drift scan', () => {
     await openPlot(driftRecording, 'Waterfall')
     const earlier = await readTouchedTime(0.9)
     const later = await readTouchedTime(0.4)
-    expect(screen.getByText(VELOCITY_AXIS_TITLE)).toBeTruthy()
+    expect(screen.getByText('LSR velocity, km/s')).toBeTruthy()
     expect(Math.abs(later.raDeg - earlier.raDeg - 45)).toBeLessThan(1.5)
     expect(Math.abs(later.velocityKmPerS - earlier.velocityKmPerS)).toBeGreaterThan(2)
     expect(later.peakMHz - earlier.peakMHz).toBeCloseTo(0.15, 1)

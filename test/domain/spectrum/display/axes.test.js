@@ -16,6 +16,7 @@ import {
   constrainViewport,
   getSignalViewport,
   getViewportValue,
+  interpolateViewport,
   isZoomedToHydrogenLine,
   panViewport,
   zoomViewport,
@@ -59,6 +60,10 @@ describe('viewport', () => {
       return min >= 1400 && max <= 1440 + 1e-9 && max - min >= limits.minWidth - 1e-9
     }
     await fc.assert(fc.property(fc.array(gesture), checkLimits), { seed: SEED })
+  })
+
+  test('interpolateViewport is at the geometric mean of the widths half way', () => {
+    expect(interpolateViewport([1400, 1440], [1415, 1425], 0.5)).toEqual([1410, 1430])
   })
 
   test('getSignalViewport is the covered range without an integrated line', () => {

@@ -66,27 +66,40 @@ describe('subtractReference', () => {
 
 describe('smoothing', () => {
   test('keeps the height and frequency of a line', () => {
-    const smoothed = smoothSpectrum(createSpectrum(getLineDb), 9)
+    const smoothed = smoothSpectrum(createSpectrum(getLineDb), 9 * STEP_MHZ)
     expect(getLevelAt(smoothed, 1420.5)).toBeCloseTo(0.5, 1)
     expect(Math.abs(snapToPeak(smoothed, 1420.48, 0.1) - 1420.5)).toBeLessThan(2 * STEP_MHZ)
   })
 
   test('removes a one-bin spike instead of widening it', () => {
-    expect(max(smoothSpectrum(createSpectrum(getSpikeDb), 9)[0].powerDb)).toBe(0)
+    expect(max(smoothSpectrum(createSpectrum(getSpikeDb), 9 * STEP_MHZ)[0].powerDb)).toBe(0)
   })
 
   test('over 9 bins at least halves the noise', () => {
     const noise = createSpectrum(createRandom(1).getNormal)
-    expect(deviation(smoothSpectrum(noise, 9)[0].powerDb)).toBeLessThan(0.5)
+    expect(deviation(smoothSpectrum(noise, 9 * STEP_MHZ)[0].powerDb)).toBeLessThan(0.5)
   })
 
   test('keeps a gap, and does not spread it', () => {
     const spectrum = createSpectrum((frequencyMHz) =>
       Math.abs(frequencyMHz - 1420) < 0.1 ? NaN : 1
     )
-    const smoothed = smoothSpectrum(spectrum, 9)
+    const smoothed = smoothSpectrum(spectrum, 9 * STEP_MHZ)
     expect(findBin(smoothed, 1420)).toBeNull()
     expect(getLevelAt(smoothed, 1420.11)).toBe(1)
+  })
+
+  test('leaves a segment whose bins are as wide as the window unchanged', () => {
+    const spectrum = createSpectrum(getLineDb, { stepMHz: 9 * STEP_MHZ })
+    expect(smoothSpectrum(spectrum, 9 * STEP_MHZ)).toEqual(spectrum)
+  })
+
+  test('opens no gap between the hops of a sweep', () => {
+    const hops = [1420, 1420.25].flatMap((startMHz) =>
+      createSpectrum(() => 1, { startMHz, binCount: 100 })
+    )
+    const trace = computeSpectrumTrace(smoothSpectrum(hops, 9 * STEP_MHZ), [1420.2, 1420.3], 300)
+    expect(trace.maxDb.some(Number.isNaN)).toBe(false)
   })
 
   test.each([
