@@ -84,6 +84,7 @@ export function createJournalStore({ services, storage }) {
       },
 
       updateSession,
+      // No change rewrites the index, so a checkpoint is an ordinary update.
       checkpointSession: updateSession,
 
       saveEvent: (sessionId, event) =>

@@ -33,7 +33,7 @@ export default {
     newSessions_one: '{{count}} session is not in your journal yet',
     newSessions_other: '{{count}} sessions are not in your journal yet',
     noNewSessions: 'Every session is already in your journal',
-    alsoIncluded: 'Also holds {{items}}',
+    alsoIncluded: 'Also included: {{items}}',
     settings: 'settings',
     bands_one: '{{count}} band',
     bands_other: '{{count}} bands',

@@ -23,13 +23,35 @@ function describeJournal(t, { journalStore, libraryStore, settingsStore }) {
   }
 }
 
+function ConfirmationField({ onMatchChange }) {
+  const { t } = useTranslation('backup')
+  const [text, setText] = useState('')
+  const word = t('deleteAll.word')
+
+  function changeText(newText) {
+    setText(newText)
+    onMatchChange(newText.trim().toUpperCase() === word)
+  }
+
+  return (
+    <Field
+      label={t('deleteAll.prompt', { word })}
+      value={text}
+      onChangeText={changeText}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      returnKeyType="done"
+    />
+  )
+}
+
 export function DeleteAllSheet({ onExport, onClose }) {
   const { t } = useTranslation('backup')
   const stores = useStores()
   // Read once, so that the counts do not drop to zero while the deletion runs.
   const [{ message, exportStatus }] = useState(() => describeJournal(t, stores))
   const [isConfirmed, setIsConfirmed] = useState(false)
-  const word = t('deleteAll.word')
 
   async function deleteAllData() {
     await stores.backupStore.getState().deleteAllData()
@@ -53,15 +75,7 @@ export function DeleteAllSheet({ onExport, onClose }) {
         actionLabel={t('deleteAll.exportFirst')}
         onAction={onExport}
       />
-      <Field
-        label={t('deleteAll.prompt', { word })}
-        defaultValue=""
-        onChangeText={(text) => setIsConfirmed(text.trim().toUpperCase() === word)}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <ConfirmationField onMatchChange={setIsConfirmed} />
     </ConfirmSheet>
   )
 }

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs'
+
 import * as fc from 'fast-check'
 import JSZip from 'jszip'
 
@@ -76,6 +78,21 @@ test.each(
   const app = await launchJournal()
   await restoreZip(app, await repackZip(editFiles, options))
   expect(await readJournalContent(app)).toEqual(exportedContent)
+})
+
+// The fixture stands for backups that observers already hold, so it must never be regenerated.
+test('a backup of format 1 restores', async () => {
+  const app = await launchJournal()
+  await restoreZip(app, readFileSync(require.resolve('../../fixtures/backup-format-1.zip')))
+  expect(await readJournalContent(app)).toMatchObject({
+    settings: { anomalyThresholdDb: 9 },
+    targets: [{ name: 'Cassiopeia A', defaultBandId: 'band1' }],
+    's2/session': { targetName: 'Néb. d’Orion', weatherNotes: 'Böen, "stark"\n=1+1' },
+    's2/events': [{ label: 'Dish moved' }],
+    's2/candidates': [{ observedMHz: 1420.4 }],
+    's2/spectra': { peakHold: [{ binCount: 3 }] },
+    's2/comparison': { xray: [{ flux: 1.2e-6 }] },
+  })
 })
 
 const SESSION_DATA = 'session-data/session1.json'
