@@ -45,7 +45,7 @@ function drawCandidatePins(painter, { area, viewport, trace, xScale, yScale, can
     if (!peak) return []
     const pin = { x, y: yScale(peak.levelDb), label: lineName }
     if (!likelyInterference) return pin
-    return { ...pin, label: t('interferencePin', { lineName }), color: outline, textColor: primary }
+    return { ...pin, label: t('interferencePin'), color: outline, textColor: primary }
   })
   drawPins(painter, { area, pins })
 }

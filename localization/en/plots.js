@@ -21,7 +21,7 @@ export default {
   secondsAgo: '−{{seconds}}s',
   minutesAgo: '−{{minutes}}m',
   burstTag: 'Burst {{time}}',
-  interferencePin: '{{lineName}}?',
+  interferencePin: 'Likely RFI',
   eventPins: { mark: 'Event', burst: 'Burst' },
   pausedGap: 'Paused',
   noDataGap: 'No data',
@@ -63,7 +63,6 @@ export default {
 
   masks: {
     ignore: 'Ignore',
-    ignored: 'Ignored',
     stopIgnoring: 'Stop ignoring',
     stopIgnoringFrequency: 'Stop ignoring {{frequency}}',
     button: 'Ignored ({{count}})',

@@ -108,7 +108,7 @@ function Instrument({ entry, isLandscape, cursorMHz, onCursorChange, onOpenNotes
           }
         </PlotFrame>
         {!hasSignal && overlay ? (
-          <View className="absolute inset-0 items-center justify-center pl-10">
+          <View className="absolute inset-0 items-center justify-center pb-6 pl-10">
             <View className="w-full max-w-[340px] px-2">{overlay}</View>
           </View>
         ) : null}
