@@ -29,8 +29,12 @@ function LastLineReadout({ line }) {
       <AppText variant="label" color="secondary" maxFontSizeMultiplier={1.15}>
         {t('lastLine')}
       </AppText>
-      <AppText variant="heading" className="py-0.5" maxFontSizeMultiplier={1.15}>
-        <AppText variant="heading" color={warning ? 'secondary' : 'amber'}>
+      <AppText variant="heading" className="py-0.5" maxFontSizeMultiplier={1}>
+        <AppText
+          variant="heading"
+          color={warning ? 'secondary' : 'amber'}
+          maxFontSizeMultiplier={1}
+        >
           {line.lineName}
         </AppText>{' '}
         {frequency}
@@ -58,21 +62,21 @@ export function HomeTiles() {
 
   return (
     <View className="flex-row gap-2">
-      <Card className="grow p-3">
+      <Card className="grow py-3 pl-3 pr-2">
         <Readout
           label={t('streak')}
           value={String(streakDays)}
           caption={t('streakUnit', { count: streakDays })}
         />
       </Card>
-      <Card className="grow p-3">
+      <Card className="grow py-3 pl-3 pr-2">
         <Readout
           label={t('logged')}
           value={formatNumber(loggedHours, 1)}
           caption={t('loggedUnit')}
         />
       </Card>
-      <Card className="shrink grow basis-[146px] p-3">
+      <Card className="shrink grow basis-[146px] py-3 pl-3 pr-2">
         {lastLine ? (
           <LastLineReadout line={lastLine} />
         ) : (

@@ -1,3 +1,20 @@
-const FRESH_INSTALL = { startUT: '2025-05-31T02:41:00Z', settings: { receiverUrl: '' } }
+import { loadSampleJournal, SAMPLE_OPTIONS } from '../sampleJournal.mjs'
+import { startHydrogenSession, stopSession } from '../startSession.mjs'
 
-export default [{ name: 'home-empty', isScreen: true, options: FRESH_INSTALL, run() {} }]
+const FRESH_INSTALL = { ...SAMPLE_OPTIONS, settings: { receiverUrl: '' } }
+
+export default [
+  { name: 'home-empty', isScreen: true, options: FRESH_INSTALL, run() {} },
+  { name: 'home-full', isScreen: true, options: SAMPLE_OPTIONS, run: loadSampleJournal },
+  {
+    name: 'home-interference',
+    options: SAMPLE_OPTIONS,
+    async run(app) {
+      await app.runInApp(({ fakeReceiver }) => fakeReceiver.setPointingAtGround(true))
+      await startHydrogenSession(app)
+      await app.waitForText('floor')
+      await stopSession(app)
+      await app.press('Back')
+    },
+  },
+]
