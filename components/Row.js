@@ -15,7 +15,10 @@ export function RowTile({ icon, color, children }) {
   )
 }
 
-/** A list row: `leading` node, title over subtitle, `value` text, `trailing` node, chevron. */
+/**
+ * A list row: `leading` node, title over subtitle, `value` text, `trailing` node, chevron.
+ * `isTrailingBesideTitle` leaves the whole width to the subtitle.
+ */
 export function Row({
   title,
   titleColor = 'primary',
@@ -23,6 +26,7 @@ export function Row({
   value,
   leading,
   trailing,
+  isTrailingBesideTitle = false,
   hasChevron = false,
   onPress,
   ...containerProps
@@ -31,9 +35,12 @@ export function Row({
     <>
       {leading}
       <View className="shrink grow gap-px">
-        <AppText color={titleColor} numberOfLines={3}>
-          {title}
-        </AppText>
+        <View className="flex-row items-center justify-between gap-2">
+          <AppText color={titleColor} numberOfLines={3} className="shrink">
+            {title}
+          </AppText>
+          {isTrailingBesideTitle && trailing}
+        </View>
         {subtitle ? (
           <AppText variant="caption" color="secondary">
             {subtitle}
@@ -45,7 +52,7 @@ export function Row({
           {value}
         </AppText>
       ) : null}
-      {trailing}
+      {!isTrailingBesideTitle && trailing}
       {hasChevron && <Icon name="chevron-forward" size={17} color="secondary" />}
     </>
   )

@@ -2,6 +2,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { formatDayAndMonth, formatDuration, formatTime } from '../../domain/journal/formatTime.js'
+import { useIsColumnNarrow } from '../../hooks/useIsNarrow.js'
 import { Badge } from '../Badge.js'
 import { Row, RowTile } from '../Row.js'
 import { Sparkline } from './Sparkline.js'
@@ -28,6 +29,7 @@ function SessionTile({ summary: { presetKind, sparkline } }) {
 /** One session of Home's or the Journal's list. `trailing` replaces the status badge. */
 export const SessionRow = memo(function SessionRow({ summary, trailing, onOpen }) {
   const { t } = useTranslation()
+  const isNarrow = useIsColumnNarrow()
   return (
     <Row
       title={summary.targetName}
@@ -37,6 +39,7 @@ export const SessionRow = memo(function SessionRow({ summary, trailing, onOpen }
         duration: formatDuration(summary.activeSeconds).replaceAll(' ', NO_BREAK_SPACE),
       })}
       leading={<SessionTile summary={summary} />}
+      isTrailingBesideTitle={isNarrow}
       trailing={
         trailing ?? (
           <Badge

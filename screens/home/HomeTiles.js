@@ -61,7 +61,7 @@ export function HomeTiles() {
   )
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Card className="grow py-3 pl-3 pr-2">
         <Readout
           label={t('streak')}
@@ -76,7 +76,7 @@ export function HomeTiles() {
           caption={t('loggedUnit')}
         />
       </Card>
-      <Card className="shrink grow basis-[146px] py-3 pl-3 pr-2">
+      <Card className="min-w-[140px] grow py-3 pl-3 pr-2">
         {lastLine ? (
           <LastLineReadout line={lastLine} />
         ) : (

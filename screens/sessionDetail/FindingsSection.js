@@ -10,6 +10,7 @@ import { Section } from '../../components/Section.js'
 import { describeEvent } from '../../components/session/describeEvent.js'
 import { EventSheet } from '../../components/session/EventSheet.js'
 import { formatTime } from '../../domain/journal/formatTime.js'
+import { sortCandidates } from '../../domain/spectrum/display/candidateOrder.js'
 import { useCandidateDescription } from '../signal/useCandidateDescription.js'
 
 // A stormy day gives hundreds of bursts, which would bury the notes below this list.
@@ -63,7 +64,7 @@ export function FindingsSection({ session, candidates, events }) {
   return (
     <Section title={t('findings.title')}>
       <ListCard>
-        {sort(candidates, (candidate) => candidate.likelyInterference).map((candidate) => (
+        {sortCandidates(candidates).map((candidate) => (
           <CandidateRow
             key={candidate.id}
             candidate={candidate}
