@@ -8,43 +8,49 @@ import {
 } from '../../domain/spectrum/display/viewport.js'
 import { useReducedMotion } from '../../hooks/useReducedMotion.js'
 
-const TRANSITION_FRAME_COUNT = 12
+const TRANSITION_MS = 220
 
 const getTarget = ({ requested }, limits) => constrainViewport(requested ?? limits.bounds, limits)
 
 function getVisibleViewport(state, limits) {
   const target = getTarget(state, limits)
-  if (state.framesLeft === 0) return target
-  const easedProgress = 1 - (state.framesLeft / TRANSITION_FRAME_COUNT) ** 2
+  if (state.progress === 1) return target
+  const easedProgress = 1 - (1 - state.progress) ** 2
   return interpolateViewport(state.origin, target, easedProgress)
+}
+
+function advanceTransition(state, frameTimeMs) {
+  if (state.progress === 1) return state
+  const startMs = state.startMs ?? frameTimeMs
+  return { ...state, startMs, progress: Math.min(1, (frameTimeMs - startMs) / TRANSITION_MS) }
 }
 
 /**
  * The visible part of an axis from `min` to `max`, and the functions that move it. While the whole
  * axis is visible, the viewport follows `min` and `max` as they change. `showRange` and `showAll`
- * zoom over a few frames, or at once with Reduce Motion.
+ * ease to their range, or at once with Reduce Motion.
  */
 export function useViewport({ min, max, minWidth, initialViewport = null }) {
-  const [state, setState] = useState({ requested: initialViewport, origin: null, framesLeft: 0 })
+  const [state, setState] = useState({ requested: initialViewport, progress: 1 })
   const limits = useMemo(() => ({ bounds: [min, max], minWidth }), [min, max, minWidth])
-  const transitionFrameCount = useReducedMotion() ? 0 : TRANSITION_FRAME_COUNT
+  const isMotionReduced = useReducedMotion()
 
   useEffect(() => {
-    if (state.framesLeft === 0) return undefined
-    const requestId = requestAnimationFrame(() =>
-      setState((current) => ({ ...current, framesLeft: Math.max(0, current.framesLeft - 1) }))
+    if (state.progress === 1) return undefined
+    const requestId = requestAnimationFrame((frameTimeMs) =>
+      setState((current) => advanceTransition(current, frameTimeMs))
     )
     return () => cancelAnimationFrame(requestId)
   }, [state])
 
   const actions = useMemo(() => {
-    const moveViewport = (getNext, framesLeft = 0) =>
+    const moveViewport = (getNext, progress = 1) =>
       setState((current) => {
         const origin = getVisibleViewport(current, limits)
         const next = constrainViewport(getNext(origin), limits)
-        return { requested: next === limits.bounds ? null : next, origin, framesLeft }
+        return { requested: next === limits.bounds ? null : next, origin, progress }
       })
-    const showRange = (range) => moveViewport(() => range, transitionFrameCount)
+    const showRange = (range) => moveViewport(() => range, isMotionReduced ? 1 : 0)
     return {
       zoomBy: (factor, focusFraction) =>
         moveViewport((current) => zoomViewport(current, factor, focusFraction, limits)),
@@ -52,7 +58,7 @@ export function useViewport({ min, max, minWidth, initialViewport = null }) {
       showRange,
       showAll: () => showRange(limits.bounds),
     }
-  }, [limits, transitionFrameCount])
+  }, [limits, isMotionReduced])
 
   return useMemo(() => {
     const target = getTarget(state, limits)

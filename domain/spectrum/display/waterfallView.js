@@ -1,6 +1,9 @@
+import { mean } from 'd3-array'
+
 import { isBurstSession } from '../burstEvents.js'
 import { convertDbToPower, convertPowerToDb } from '../decibels.js'
-import { reduceToColumns } from '../waterfallColumns.js'
+import { findBinRange } from '../grid.js'
+import { findBin } from './cursor.js'
 import { computeColorIndexes } from './waterfallPixels.js'
 import { convertRowToSpectrum, findRow, groupRows } from './waterfallRows.js'
 import { computeRowExcess, createBurstScale, createLineScale } from './waterfallScale.js'
@@ -9,15 +12,23 @@ import { computeRowExcess, createBurstScale, createLineScale } from './waterfall
 const BURST_ROW_COUNT = 240
 const LINE_ROW_COUNT = 160
 
+/** The mean power, in dB, of the bins centred in the column, or else the level at its centre. */
+function measureColumnDb(spectrum, minMHz, maxMHz) {
+  const levelsDb = spectrum.flatMap(({ startMHz, stepMHz, powerDb }) => {
+    const grid = { startMHz, stepMHz, binCount: powerDb.length }
+    const { fromIndex, toIndex } = findBinRange(grid, { minMHz, maxMHz })
+    return Array.from(powerDb.subarray(fromIndex, toIndex))
+  })
+  if (levelsDb.length > 0) return convertPowerToDb(mean(levelsDb, convertDbToPower))
+  return findBin(spectrum, (minMHz + maxMHz) / 2)?.levelDb ?? NaN
+}
+
 /** The level of `reference` in each waterfall column, or null when it covers none of them. */
 export function reduceReferenceToColumns(reference, columnEdgesMHz) {
-  const powers = new Float64Array(columnEdgesMHz.length - 1).fill(NaN)
-  for (const { startMHz, stepMHz, powerDb } of reference) {
-    const linearPower = Float64Array.from(powerDb).map(convertDbToPower)
-    const frame = { startMHz, stepMHz, binCount: powerDb.length, linearPower }
-    reduceToColumns(frame, columnEdgesMHz, powers)
-  }
-  return powers.some(Number.isFinite) ? powers.map(convertPowerToDb) : null
+  const levelsDb = columnEdgesMHz
+    .subarray(1)
+    .map((maxMHz, index) => measureColumnDb(reference, columnEdgesMHz[index], maxMHz))
+  return levelsDb.some(Number.isFinite) ? levelsDb : null
 }
 
 /** `{ waterfall, scale, colorIndexes }`: all that is needed to draw any viewport of a waterfall. */

@@ -110,9 +110,19 @@ describe('line scaling', () => {
     expect(findBin(getRowSpectrum(view, 50_200).spectrum, 1420.5).levelDb).toBeLessThan(0.2)
   })
 
-  test('reduceReferenceToColumns returns null for a reference at other frequencies', () => {
-    const reference = [{ startMHz: 1410, stepMHz: 0.01, powerDb: new Float32Array(100) }]
-    expect(reduceReferenceToColumns(reference, Float64Array.of(1420, 1421, 1422))).toBeNull()
+  test.each([1410, 1430])(
+    'reduceReferenceToColumns is null for a reference at %i MHz',
+    (startMHz) => {
+      const reference = [{ startMHz, stepMHz: 0.01, powerDb: new Float32Array(100) }]
+      expect(reduceReferenceToColumns(reference, Float64Array.of(1420, 1421, 1422))).toBeNull()
+    }
+  )
+
+  test('reduceReferenceToColumns leaves out the bins below the first column', () => {
+    const powerDb = Float32Array.of(30, 30, 0, 0, 10, 10, 30)
+    const reference = [{ startMHz: 1419.25, stepMHz: 0.5, powerDb }]
+    const referenceDb = reduceReferenceToColumns(reference, Float64Array.of(1420, 1421, 1422))
+    expect([...referenceDb].map(Math.round)).toEqual([0, 10])
   })
 })
 
