@@ -1,5 +1,5 @@
 export default {
-  clock: '{{time}}\u00a0UT',
+  clock: '{{time}} UT',
   readouts: {
     peak: 'Peak',
     signal: 'Signal',

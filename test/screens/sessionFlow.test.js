@@ -134,6 +134,15 @@ describe('Live', () => {
     expect(screen.getByText(/sends 1400–1440 MHz.*covers 100–120 MHz/)).toBeOnTheScreen()
   })
 
+  test('the title opens the rise, transit and set of the target', async () => {
+    await renderApp({ settings: { site: MUNICH_SITE } })
+    await startOrionSession()
+
+    await press(/El \d+° · Az \d+°/)
+
+    expect(screen.getByText(/^Rose 04:\d\d, sets 15:\d\d UT/)).toBeOnTheScreen()
+  })
+
   test('Stop alone does not end the session', async () => {
     const { stores } = await renderApp()
     await startOrionSession()

@@ -60,6 +60,7 @@ const scenes = [
     },
   },
   createSheetScene('live-mark-event', 'Mark Event'),
+  createSheetScene('live-pointing', /^Aquila arm El/),
   createSheetScene('live-notes', 'Notes'),
   createSheetScene('live-stop', 'Stop'),
   {
