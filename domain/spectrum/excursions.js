@@ -1,8 +1,5 @@
 import { getLowerEdge, getUpperEdge } from './grid.js'
 
-// -84.1 is 6 dB above -90.1, although the floating-point sum says otherwise.
-const LEVEL_EPSILON_DB = 1e-9
-
 // Excursion edges are inset by this part of a bin, so that neighbouring bins never overlap.
 const EDGE_INSET_BINS = 0.25
 
@@ -10,26 +7,23 @@ const EDGE_INSET_BINS = 0.25
 const MAX_TRACKED_EDGE_COUNT = 262_144
 
 /**
- * Ascending `[firstIndex, lastIndex, …]` of each run of bins at least `thresholdDb` above the
- * baseline of a trimmed frame. The list is flat because a noisy frame has thousands of runs.
+ * `[firstIndex, lastIndex, …]` of each run of adjacent bins in the ascending `anomalyIndices`. The
+ * list is flat because a noisy frame has thousands of runs.
  */
-export function findExcursions({ binCount, powerDb, baselineDb, peakDb }, thresholdDb) {
-  const anomalyDb = baselineDb + thresholdDb - LEVEL_EPSILON_DB
+export function findExcursions(anomalyIndices) {
   const binIndices = []
-  if (peakDb < anomalyDb) return binIndices
-  for (let index = 0; index < binCount; index++) {
-    if (powerDb[index] < anomalyDb) continue
-    const firstIndex = index
-    while (index + 1 < binCount && powerDb[index + 1] >= anomalyDb) index++
-    binIndices.push(firstIndex, index)
+  for (let index = 0; index < anomalyIndices.length; index++) {
+    const firstBinIndex = anomalyIndices[index]
+    while (anomalyIndices[index + 1] === anomalyIndices[index] + 1) index++
+    binIndices.push(firstBinIndex, anomalyIndices[index])
   }
   return binIndices
 }
 
-/** The result of findExcursions as `[lowerMHz, upperMHz, …]`. */
-export function getExcursionEdges({ startMHz, stepMHz }, binIndices) {
+/** The excursions of a trimmed frame as `[lowerMHz, upperMHz, …]`. */
+export function getExcursionEdges({ startMHz, stepMHz, excursions }) {
   const halfWidthBins = 0.5 - EDGE_INSET_BINS
-  return binIndices.map(
+  return excursions.map(
     (binIndex, index) =>
       startMHz + (binIndex + (index % 2 === 0 ? -halfWidthBins : halfWidthBins)) * stepMHz
   )

@@ -7,13 +7,12 @@ export function createFrameCounters(session, storedExcursionEdgesMHz = []) {
   let { peakMHz, peakDb, anomalyCount, coveredRanges } = session
   let excursionEdgesMHz = storedExcursionEdgesMHz
 
-  /** `excursions` is the result of findExcursions for `frame`. */
-  function addFrame(frame, excursions) {
+  function addFrame(frame) {
     if (peakDb === null || frame.peakDb > peakDb) {
       peakMHz = roundFrequency(frame.peakMHz)
       peakDb = frame.peakDb
     }
-    const edgesMHz = getExcursionEdges(frame, excursions)
+    const edgesMHz = getExcursionEdges(frame)
     anomalyCount += countNewExcursions(edgesMHz, excursionEdgesMHz)
     excursionEdgesMHz = replaceExcursions(excursionEdgesMHz, frame, edgesMHz)
     coveredRanges = addCoveredRange(coveredRanges, frame, session)

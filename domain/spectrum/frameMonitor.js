@@ -3,8 +3,8 @@ import { createFrameTrimmer } from './frameTrimmer.js'
 import { createLiveSpectrum } from './liveSpectrum.js'
 
 /** Measures and displays every frame, recorded or not. */
-export function createFrameMonitor(span) {
-  const trimFrame = createFrameTrimmer(span)
+export function createFrameMonitor(span, thresholdDb = Infinity) {
+  const trimFrame = createFrameTrimmer(span, thresholdDb)
   const liveSpectrum = createLiveSpectrum()
   let lastMeasurement = null
   let gapEndMs = -Infinity

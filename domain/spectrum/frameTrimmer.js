@@ -1,4 +1,4 @@
-import { convertPowerToDb } from './decibels.js'
+import { findExcursions } from './excursions.js'
 import { findBinRange, getBinFrequency, sliceGrid } from './grid.js'
 import { measureLevels } from './measureLevels.js'
 
@@ -9,39 +9,35 @@ export function getFrameGrid({ startMHz, stepMHz, powerDb }) {
 
 /**
  * Returns `trimFrame(frame)`, which keeps the bins centred inside `span` and measures them:
- * `{ startMHz, stepMHz, binCount, powerDb, linearPower, totalPower, signalDb, baselineDb, peakMHz,
- * peakDb }`, or null when no bin is inside. The next call overwrites both arrays.
+ * `{ startMHz, stepMHz, binCount, powerDb, baselineDb, peakMHz, peakDb, excursions }`, or null when
+ * no bin is inside. The next call overwrites `powerDb`.
  */
-export function createFrameTrimmer(span) {
-  let buffer = new Float64Array(0)
+export function createFrameTrimmer(span, thresholdDb) {
+  let levelsDb = new Float64Array(0)
+  let workspace = new Float64Array(0)
 
   return function trimFrame(frame) {
     const frameGrid = getFrameGrid(frame)
     const { fromIndex, toIndex } = findBinRange(frameGrid, span)
     if (fromIndex === toIndex) return null
 
-    if (buffer.length < 3 * frameGrid.binCount) buffer = new Float64Array(3 * frameGrid.binCount)
-    buffer.set(frame.powerDb)
-    const [powerDb, linearPower, workspace] = [0, 1, 2].map((partIndex) =>
-      buffer.subarray(
-        partIndex * frameGrid.binCount + fromIndex,
-        partIndex * frameGrid.binCount + toIndex
-      )
-    )
-
-    const { totalPower, peakIndex, medianDb } = measureLevels(powerDb, linearPower, workspace)
+    if (levelsDb.length < frameGrid.binCount) {
+      levelsDb = new Float64Array(frameGrid.binCount)
+      workspace = new Float64Array(frameGrid.binCount)
+    }
+    levelsDb.set(frame.powerDb)
+    const powerDb = levelsDb.subarray(fromIndex, toIndex)
+    const { peakIndex, medianDb, anomalyIndices } = measureLevels(powerDb, workspace, thresholdDb)
     const { startMHz, stepMHz, binCount } = sliceGrid(frameGrid, fromIndex, toIndex)
     return {
       startMHz,
       stepMHz,
       binCount,
       powerDb,
-      linearPower,
-      totalPower,
-      signalDb: convertPowerToDb(totalPower / binCount),
       baselineDb: medianDb,
       peakMHz: getBinFrequency(frameGrid, fromIndex + peakIndex),
       peakDb: powerDb[peakIndex],
+      excursions: findExcursions(anomalyIndices),
     }
   }
 }

@@ -19,15 +19,36 @@ export function createIntegration({ startMHz, stepMHz, binCount }) {
   }
 }
 
-/** Adds a trimmed frame on the same grid. */
-export function addFrameToIntegration(integration, { linearPower, binCount }) {
+/**
+ * Adds a trimmed frame on the same grid, and returns its total linear power. The waterfall needs the
+ * same values, so this pass also adds the power of the bins before `binGroups.endIndices[i]` (and
+ * after the previous group) to `binGroups.powerSums[i]`.
+ */
+export function addFrameToIntegration(
+  integration,
+  { powerDb, binCount },
+  binGroups = { endIndices: [binCount], powerSums: [0] }
+) {
+  const { exp } = Math
+  const logPowerPerDb = LOG_POWER_PER_DB
   const { powerSums, peakPowers } = integration
-  for (let index = 0; index < binCount; index++) {
-    const power = linearPower[index]
-    powerSums[index] += power
-    if (power > peakPowers[index]) peakPowers[index] = power
+  const { endIndices, powerSums: groupSums } = binGroups
+  let totalPower = 0
+  let index = 0
+  for (let groupIndex = 0; index < binCount; groupIndex++) {
+    let groupSum = 0
+    const endIndex = endIndices[groupIndex]
+    for (; index < endIndex; index++) {
+      const power = exp(powerDb[index] * logPowerPerDb)
+      groupSum += power
+      powerSums[index] += power
+      if (power > peakPowers[index]) peakPowers[index] = power
+    }
+    groupSums[groupIndex] += groupSum
+    totalPower += groupSum
   }
   integration.frameCount += 1
+  return totalPower
 }
 
 /** A view of bins `[fromIndex, toIndex)` that shares the arrays of `integration`. */

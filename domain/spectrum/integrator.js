@@ -43,15 +43,16 @@ export function createIntegrator({ integrations = [], integrationSeconds = 0 } =
     return tuning
   }
 
-  /** Adds a trimmed frame that extends the integration time by `durationMs`. */
-  function addFrame(frame, durationMs) {
+  /** Adds a trimmed frame that extends the integration time by `durationMs`. See addFrameToIntegration. */
+  function addFrame(frame, durationMs, binGroups) {
     const tuning = tunings.find((other) => isSameGrid(other, frame) && !other.isBlended)
-    addFrameToIntegration(tuning ?? addTuning(frame), frame)
+    const totalPower = addFrameToIntegration(tuning ?? addTuning(frame), frame, binGroups)
     integrationMs += durationMs
     isCacheStale = true
     const isMergeCheap =
       totalBinCount <= MAX_EAGER_MERGE_BIN_COUNT && tunings.length <= MAX_EAGER_MERGE_TUNING_COUNT
     if (tunings.length === 1 || isMergeCheap) refresh()
+    return totalPower
   }
 
   const getMerged = () => (cache.merged ??= mergeIntegrations(tunings))

@@ -3,6 +3,7 @@
 
 import { greatest } from 'd3-array'
 
+import { convertPowerToDb } from './decibels.js'
 import {
   countBins,
   findBinRange,
@@ -37,6 +38,7 @@ function buildSpectrum(tunings) {
 export function createLiveSpectrum() {
   let tunings = []
   let frameNumber = 0
+  let latestTuning = null
   let spectrum = null
 
   function addTuning({ startMHz, stepMHz, binCount }) {
@@ -73,7 +75,7 @@ export function createLiveSpectrum() {
     tuning.frameNumber = ++frameNumber
     tuning.intervalMs = tuning.timeMs === null ? null : timeMs - tuning.timeMs
     tuning.timeMs = timeMs
-    tuning.totalPower = frame.totalPower
+    latestTuning = tuning
     tuning.peakMHz = frame.peakMHz
     tuning.peakDb = frame.peakDb
     tuning.powerDb.set(frame.powerDb)
@@ -83,6 +85,13 @@ export function createLiveSpectrum() {
 
   return {
     addFrame,
+    /** Completes the latest frame with its linear power, which the integration yields at no cost. */
+    setTotalPower(totalPower) {
+      latestTuning.totalPower = totalPower
+    },
+    /** The mean linear power of the latest frame, in dB. */
+    getSignalLevel: () =>
+      latestTuning && convertPowerToDb(latestTuning.totalPower / latestTuning.binCount),
     getGrids: () => tunings,
     getSpectrum: () => (spectrum ??= buildSpectrum(tunings)),
     getPeakFrequency: () => greatest(tunings, (tuning) => tuning.peakDb)?.peakMHz ?? null,

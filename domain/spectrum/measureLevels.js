@@ -1,14 +1,16 @@
-// Everything that a frame's levels give in one pass, because on Hermes each further pass costs a
+// A frame's median, peak and anomalies in one pass, because on Hermes each further pass costs a
 // fifth of parsing the frame. The median follows Floyd and Rivest: a sample brackets it, and the
 // pass keeps only the levels inside the bracket for selection. The result is exact.
 
-import { LOG_POWER_PER_DB } from './decibels.js'
-import { averageRanks, computeMedianInPlace, selectRank } from './statistics.js'
+import { averageRanks, selectRank } from './statistics.js'
 
-const MIN_SAMPLED_BIN_COUNT = 512
+const MIN_SAMPLED_BIN_COUNT = 128
+
+// -84.1 is 6 dB above -90.1, although the floating-point sum says otherwise.
+const LEVEL_EPSILON_DB = 1e-9
 
 // Half the bracket, in standard deviations of the median's rank within the sample.
-const BRACKET_SIGMAS = 2.2
+const BRACKET_SIGMAS = 2
 
 // A stride of this part of the frame spreads the sample evenly, and out of step with combs of carriers.
 const GOLDEN_RATIO_FRACTION = 0.6180339887498949
@@ -26,47 +28,55 @@ function estimateMedianBracket(powerDb, workspace) {
   return { lowDb: selectRank(workspace, highRank, highRank - 2 * margin), highDb }
 }
 
-function selectMedian(powerDb, workspace, belowCount, insideCount) {
-  const lowerRank = ((powerDb.length - 1) >> 1) - belowCount
-  const upperRank = (powerDb.length >> 1) - belowCount
-  if (lowerRank >= 0 && upperRank < insideCount)
-    return averageRanks(workspace, insideCount, lowerRank, upperRank)
-  // The sample missed the median, as it does in about one frame of forty.
-  workspace.set(powerDb)
-  return computeMedianInPlace(workspace, powerDb.length)
-}
-
-/**
- * Fills `linearPower` from `powerDb`, and returns `{ totalPower, peakIndex, medianDb }`.
- * `workspace` is scratch memory. All three are Float64Arrays of one length, without NaN.
- */
-export function measureLevels(powerDb, linearPower, workspace) {
-  const { exp } = Math
-  const logPowerPerDb = LOG_POWER_PER_DB
-  const { lowDb, highDb } = estimateMedianBracket(powerDb, workspace)
-  let totalPower = 0
+/** `raisedIndices` are the bins at least `thresholdDb` above the bracket's lower limit. */
+function scanLevels(powerDb, workspace, { lowDb, highDb }, thresholdDb) {
+  const raisedDb = lowDb + thresholdDb
+  const raisedIndices = []
   let peakDb = -Infinity
   let peakIndex = 0
   let belowCount = 0
   let insideCount = 0
   for (let index = 0, binCount = powerDb.length; index < binCount; index++) {
     const levelDb = powerDb[index]
-    const power = exp(levelDb * logPowerPerDb)
-    linearPower[index] = power
-    totalPower += power
     if (levelDb < lowDb) {
       belowCount++
       continue
     }
     if (levelDb <= highDb) workspace[insideCount++] = levelDb
+    if (levelDb >= raisedDb) raisedIndices.push(index)
     if (levelDb > peakDb) {
       peakDb = levelDb
       peakIndex = index
     }
   }
-  return {
-    totalPower,
-    peakIndex,
-    medianDb: selectMedian(powerDb, workspace, belowCount, insideCount),
+  return { peakIndex, belowCount, insideCount, raisedIndices }
+}
+
+/**
+ * Returns `{ peakIndex, medianDb, anomalyIndices }`, the last being the bins at least `thresholdDb`
+ * above the median. `powerDb` holds no NaN, and `workspace` is scratch memory at least as long.
+ */
+export function measureLevels(powerDb, workspace, thresholdDb) {
+  const marginDb = thresholdDb - LEVEL_EPSILON_DB
+  const lowerRank = (powerDb.length - 1) >> 1
+  const upperRank = powerDb.length >> 1
+
+  const bracket = estimateMedianBracket(powerDb, workspace)
+  let scan = scanLevels(powerDb, workspace, bracket, marginDb)
+  // The sample misses the median in about one frame of twenty-five, and then one limit is dropped.
+  if (lowerRank < scan.belowCount) {
+    scan = scanLevels(powerDb, workspace, { ...bracket, lowDb: -Infinity }, marginDb)
+  } else if (upperRank >= scan.belowCount + scan.insideCount) {
+    scan = scanLevels(powerDb, workspace, { ...bracket, highDb: Infinity }, marginDb)
   }
+
+  const { peakIndex, belowCount, insideCount, raisedIndices } = scan
+  const medianDb = averageRanks(
+    workspace,
+    insideCount,
+    lowerRank - belowCount,
+    upperRank - belowCount
+  )
+  const anomalyIndices = raisedIndices.filter((index) => powerDb[index] >= medianDb + marginDb)
+  return { peakIndex, medianDb, anomalyIndices }
 }

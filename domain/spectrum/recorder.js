@@ -3,7 +3,7 @@
 
 import { createBurstCollector } from './burstEvents.js'
 import { addThresholdHit, updateIntegratedCandidate } from './candidates.js'
-import { findExcursions } from './excursions.js'
+import { sumLinearPower } from './decibels.js'
 import { createFrameCounters } from './frameCounters.js'
 import { createFrameMonitor } from './frameMonitor.js'
 import { getEnclosingRange } from './grid.js'
@@ -31,7 +31,8 @@ export function createRecorder({
   candidates: storedCandidates = [],
   masks: initialMasks = [],
 }) {
-  const monitor = createFrameMonitor(session)
+  const monitor = createFrameMonitor(session, session.anomalyThresholdDb)
+  const { liveSpectrum } = monitor
   const counters = createFrameCounters(session, spectra?.excursionEdgesMHz)
   const integrator = createIntegrator(spectra ? restoreIntegrations(spectra) : {})
   const history = createSignalHistory(session, spectra && restoreHistory(spectra))
@@ -66,11 +67,12 @@ export function createRecorder({
 
   function recordMeasurement(measurement) {
     const { frame, timeMs, durationMs } = measurement
-    const excursions = findExcursions(frame, session.anomalyThresholdDb)
-    counters.addFrame(frame, excursions)
-    addHit(HYDROGEN_LINE, findThresholdHit(frame, excursions, HYDROGEN_LINE), timeMs)
-    integrator.addFrame(frame, durationMs)
-    history.addMeasurement(measurement, monitor.liveSpectrum.getMeanPower())
+    counters.addFrame(frame)
+    addHit(HYDROGEN_LINE, findThresholdHit(frame, HYDROGEN_LINE), timeMs)
+    history.addMeasurement(measurement, (binGroups) => {
+      liveSpectrum.setTotalPower(integrator.addFrame(frame, durationMs, binGroups))
+      return liveSpectrum.getMeanPower()
+    })
     bursts?.addFrame(frame, timeMs)
     isLineSearchStale = true
   }
@@ -79,9 +81,11 @@ export function createRecorder({
   function addFrame(parsedFrame, timeMs) {
     followClock(timeMs)
     const measurement = monitor.measureFrame(parsedFrame, timeMs)
-    if (!isRecording || (measurement?.previousMs ?? timeMs) < excludedUntilMs) return measurement
-    addHit(HYDROXYL_LINE, findHydroxylHit(parsedFrame), timeMs)
-    if (measurement) recordMeasurement(measurement)
+    const isRecorded = isRecording && (measurement?.previousMs ?? timeMs) >= excludedUntilMs
+    if (isRecorded) addHit(HYDROXYL_LINE, findHydroxylHit(parsedFrame), timeMs)
+    if (!measurement) return null
+    if (isRecorded) recordMeasurement(measurement)
+    else liveSpectrum.setTotalPower(sumLinearPower(measurement.frame.powerDb))
     return measurement
   }
 
@@ -110,7 +114,7 @@ export function createRecorder({
 
   return {
     source: createLiveSource({
-      liveSpectrum: monitor.liveSpectrum,
+      liveSpectrum,
       integrator,
       history,
       getReference: () => referenceSpectrum,
@@ -153,9 +157,13 @@ export function createRecorder({
       repeatLineSearch()
     },
     getReference: () => reference,
-    getReceiverGrid: () => getReferenceGrid(monitor.liveSpectrum.getGrids()),
-    getLastFrame: monitor.getLastFrame,
-    getLivePeakFrequency: monitor.liveSpectrum.getPeakFrequency,
+    getReceiverGrid: () => getReferenceGrid(liveSpectrum.getGrids()),
+    /** The levels of the latest frame, recorded or not. Both are null before the first. */
+    getFrameLevels: () => ({
+      signalDb: liveSpectrum.getSignalLevel(),
+      baselineDb: monitor.getLastFrame()?.baselineDb ?? null,
+    }),
+    getLivePeakFrequency: liveSpectrum.getPeakFrequency,
 
     /** The session fields that change with every frame. */
     getCounters: () => ({ ...counters.getCounters(), lineSearchStatus }),

@@ -1,9 +1,21 @@
 // The recorded signal against time: a waterfall of the last minutes, and a waterfall and a power
 // series of the whole session, whose rows get longer as it grows.
 
-import { getGridRange } from './grid.js'
-import { addToRows, coarsenToFit, createTimeGrid, getRowLevels, scrollToFit } from './timeGrid.js'
-import { createColumnEdges, createRowRemapper, reduceToColumns } from './waterfallColumns.js'
+import { getGridRange, isSameGrid } from './grid.js'
+import {
+  addToRows,
+  coarsenToFit,
+  createTimeGrid,
+  getRowIndex,
+  getRowLevels,
+  scrollToFit,
+} from './timeGrid.js'
+import {
+  createBinGroups,
+  createColumnEdges,
+  createRowRemapper,
+  getColumnPowers,
+} from './waterfallColumns.js'
 
 const RECENT_ROW_COUNT = 480
 
@@ -47,13 +59,29 @@ export function createSignalHistory(span, restored = null) {
   let sessionGrid = restored?.sessionGrid ?? null
   let powerGrid = restored?.powerGrid ?? null
   let recentGrid = null
-  let columnPowers = columnEdgesMHz && new Float64Array(columnEdgesMHz.length - 1)
   let layoutStepMHz = null
+  // Consecutive frames of one tuning and second, which are summed and then added to the rows together.
+  let batch = null
   let revision = 0
   let hasUnpublishedFrames = false
   let views = {}
 
+  function flushBatch() {
+    if (!batch) return
+    scrollToFit(recentGrid, batch.timeMs, RECENT_ROW_COUNT)
+    coarsenToFit(sessionGrid, batch.timeMs, SESSION_ROW_COUNT)
+    coarsenToFit(powerGrid, batch.timeMs, POWER_POINT_COUNT)
+
+    const columns = getColumnPowers(batch.binGroups, columnEdgesMHz.length - 1)
+    addToRows(recentGrid, columns, batch)
+    addToRows(sessionGrid, columns, batch)
+    addToRows(powerGrid, { powers: [batch.powerSum], fromColumn: 0, toColumn: 1 }, batch)
+    batch = null
+    hasUnpublishedFrames = true
+  }
+
   function publishRows() {
+    flushBatch()
     if (!hasUnpublishedFrames) return
     hasUnpublishedFrames = false
     revision += 1
@@ -68,7 +96,6 @@ export function createSignalHistory(span, restored = null) {
       recentGrid.rows = recentGrid.rows.map(remapRow)
     }
     columnEdgesMHz = edgesMHz
-    columnPowers = new Float64Array(edgesMHz.length - 1)
   }
 
   function fitColumns(frame) {
@@ -79,29 +106,39 @@ export function createSignalHistory(span, restored = null) {
     if (isFiner) layoutStepMHz = frame.stepMHz
     if (!grownRange && !isFiner) return
     setColumns(
-      grownRange ?? { minMHz: columnEdgesMHz[0], maxMHz: columnEdgesMHz[columnPowers.length] }
+      grownRange ?? { minMHz: columnEdgesMHz[0], maxMHz: columnEdgesMHz[columnEdgesMHz.length - 1] }
     )
   }
 
-  /** Adds a measurement from the frame monitor. `meanPower` is the power series' linear value. */
-  function addMeasurement(measurement, meanPower) {
-    const { frame, timeMs } = measurement
+  /**
+   * Adds a measurement from the frame monitor. `integrateFrame(binGroups)` must add the frame's power
+   * to `binGroups`, as addFrameToIntegration does, and return the power series' linear value.
+   */
+  function addMeasurement({ frame, fromMs, timeMs }, integrateFrame) {
     const isFirstFrame = recentGrid === null
     recentGrid ??= createTimeGrid(timeMs)
     sessionGrid ??= createTimeGrid(timeMs)
     powerGrid ??= createTimeGrid(timeMs)
-    fitColumns(frame)
 
-    scrollToFit(recentGrid, timeMs, RECENT_ROW_COUNT)
-    coarsenToFit(sessionGrid, timeMs, SESSION_ROW_COUNT)
-    coarsenToFit(powerGrid, timeMs, POWER_POINT_COUNT)
-
-    const columns = reduceToColumns(frame, columnEdgesMHz, columnPowers)
-    addToRows(recentGrid, columns, measurement)
-    addToRows(sessionGrid, columns, measurement)
-    addToRows(powerGrid, { powers: [meanPower], fromColumn: 0, toColumn: 1 }, measurement)
-
-    hasUnpublishedFrames = true
+    const isInBatch =
+      batch &&
+      isSameGrid(batch.grid, frame) &&
+      getRowIndex(recentGrid, batch.timeMs) === getRowIndex(recentGrid, timeMs)
+    if (!isInBatch) {
+      flushBatch()
+      fitColumns(frame)
+      batch = {
+        grid: frame,
+        fromMs,
+        timeMs,
+        frameCount: 0,
+        powerSum: 0,
+        binGroups: createBinGroups(frame, columnEdgesMHz),
+      }
+    }
+    batch.powerSum += integrateFrame(batch.binGroups)
+    batch.timeMs = timeMs
+    batch.frameCount += 1
     if (isFirstFrame) publishRows()
   }
 
@@ -126,6 +163,7 @@ export function createSignalHistory(span, restored = null) {
     getPowerSeries: () => (views.power ??= createPowerSeriesView()),
     /** Moves the history with the device clock, so that new rows follow the existing ones. */
     shiftTime(offsetMs) {
+      flushBatch()
       for (const grid of [recentGrid, sessionGrid, powerGrid]) {
         if (grid) grid.startMs += offsetMs
       }

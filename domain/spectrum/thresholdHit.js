@@ -1,5 +1,4 @@
 import { roundLevel } from './decibels.js'
-import { findExcursions } from './excursions.js'
 import { createFrameTrimmer, getFrameGrid } from './frameTrimmer.js'
 import { findBinRange, getBinFrequency, roundFrequency } from './grid.js'
 import { HYDROXYL_LINE, LINE_WINDOW_MHZ, MIN_LINE_WIDTH_KHZ } from './lineTable.js'
@@ -22,8 +21,8 @@ function findPeakIndex(powerDb, firstIndex, lastIndex) {
 }
 
 /** The strongest of a trimmed frame's `excursions` whose peak lies in the window of `line`, or null. */
-export function findThresholdHit(frame, excursions, line) {
-  const { powerDb, baselineDb, stepMHz } = frame
+export function findThresholdHit(frame, line) {
+  const { powerDb, baselineDb, stepMHz, excursions } = frame
   const { fromIndex, toIndex } = findWindowBins(frame, line)
 
   let strongest = null
@@ -54,12 +53,11 @@ export function findThresholdHit(frame, excursions, line) {
  * whole frame, against that frame's median.
  */
 export function createHydroxylFinder(thresholdDb) {
-  const measureWholeFrame = createFrameTrimmer({ minMHz: -Infinity, maxMHz: Infinity })
+  const measureWholeFrame = createFrameTrimmer({ minMHz: -Infinity, maxMHz: Infinity }, thresholdDb)
 
   return function findHydroxylHit(parsedFrame) {
     const { fromIndex, toIndex } = findWindowBins(getFrameGrid(parsedFrame), HYDROXYL_LINE)
     if (fromIndex === toIndex) return null
-    const frame = measureWholeFrame(parsedFrame)
-    return findThresholdHit(frame, findExcursions(frame, thresholdDb), HYDROXYL_LINE)
+    return findThresholdHit(measureWholeFrame(parsedFrame), HYDROXYL_LINE)
   }
 }

@@ -43,7 +43,7 @@ export function getRowLevels(row) {
   return levelsDb
 }
 
-function getRowIndex({ startMs, rowDurationMs }, timeMs) {
+export function getRowIndex({ startMs, rowDurationMs }, timeMs) {
   return Math.floor((timeMs - startMs) / rowDurationMs)
 }
 
@@ -79,10 +79,10 @@ export function scrollToFit(grid, timeMs, maxRowCount) {
 }
 
 /**
- * Adds `powers[fromColumn]` up to `powers[toColumn - 1]` to the row of `timeMs` and to the rows
- * between that and the row of `fromMs`, which belongs to the previous frame.
+ * Adds the sums of `frameCount` frames, `powers[fromColumn]` to `powers[toColumn - 1]`, to the row of
+ * `timeMs` and to the rows between that and the row of `fromMs`, which belongs to an earlier frame.
  */
-export function addToRows(grid, { powers, fromColumn, toColumn }, { fromMs, timeMs }) {
+export function addToRows(grid, { powers, fromColumn, toColumn }, { fromMs, timeMs, frameCount }) {
   const { rows } = grid
   const lastIndex = Math.max(0, getRowIndex(grid, timeMs))
   const firstIndex = Math.min(lastIndex, Math.max(0, getRowIndex(grid, fromMs) + 1))
@@ -93,7 +93,7 @@ export function addToRows(grid, { powers, fromColumn, toColumn }, { fromMs, time
     const { powerSums, frameCounts } = row
     for (let index = fromColumn; index < toColumn; index++) {
       powerSums[index] += powers[index]
-      frameCounts[index] += 1
+      frameCounts[index] += frameCount
     }
     row.levelsDb = null
   }

@@ -49,33 +49,48 @@ export function createColumnEdges(range, stepMHz) {
 }
 
 /**
- * Writes into `powers` the mean linear power of `frame` in each column that it covers, and returns
- * `{ powers, fromColumn, toColumn }`. A column without a bin centre takes the nearest bin.
+ * Splits the bins of `grid` at the column edges, into the `binGroups` that addFrameToIntegration
+ * fills. Column `fromColumn + i` shows group `groupIndices[i]`: the bins centred in the column, or
+ * else the nearest bin.
  */
-export function reduceToColumns(frame, edgesMHz, powers) {
-  const { ceil, max, min, round } = Math
-  const { startMHz, stepMHz, binCount, linearPower } = frame
+export function createBinGroups(grid, edgesMHz) {
+  const { startMHz, stepMHz, binCount } = grid
   // A neighbouring hop must not spill into a column that it only touches.
-  const insetMHz = min(stepMHz, edgesMHz[1] - edgesMHz[0], FINE_COLUMN_WIDTH_MHZ) / 4
-  const fromColumn = max(0, bisectRight(edgesMHz, getLowerEdge(frame) + insetMHz) - 1)
-  const toColumn = min(powers.length, bisectLeft(edgesMHz, getUpperEdge(frame) - insetMHz))
+  const insetMHz = Math.min(stepMHz, edgesMHz[1] - edgesMHz[0], FINE_COLUMN_WIDTH_MHZ) / 4
+  const fromColumn = Math.max(0, bisectRight(edgesMHz, getLowerEdge(grid) + insetMHz) - 1)
+  const toColumn = Math.min(
+    edgesMHz.length - 1,
+    bisectLeft(edgesMHz, getUpperEdge(grid) - insetMHz)
+  )
 
-  let binIndex = max(0, ceil((edgesMHz[fromColumn] - startMHz) / stepMHz))
+  const endIndices = []
+  const groupIndices = []
+  let firstIndex = 0
   for (let column = fromColumn; column < toColumn; column++) {
-    let endPosition = (edgesMHz[column + 1] - startMHz) / stepMHz
-    if (endPosition > binCount) endPosition = binCount
-    if (binIndex < endPosition) {
-      const firstIndex = binIndex
-      let powerSum = 0
-      for (; binIndex < endPosition; binIndex++) powerSum += linearPower[binIndex]
-      powers[column] = powerSum / (binIndex - firstIndex)
-    } else {
-      const centerMHz = (edgesMHz[column] + edgesMHz[column + 1]) / 2
-      powers[column] =
-        linearPower[min(binCount - 1, max(0, round((centerMHz - startMHz) / stepMHz)))]
-    }
+    const lowerPosition = (edgesMHz[column] - startMHz) / stepMHz
+    const upperPosition = (edgesMHz[column + 1] - startMHz) / stepMHz
+    const endIndex = Math.min(binCount, Math.ceil(upperPosition))
+    const isNextBinNearest =
+      firstIndex < binCount && (lowerPosition + upperPosition) / 2 >= firstIndex - 0.5
+    const hasBins = endIndex > firstIndex
+    const isNextGroup = hasBins || isNextBinNearest || firstIndex === 0
+    groupIndices.push(isNextGroup ? endIndices.length : endIndices.length - 1)
+    if (!hasBins) continue
+    endIndices.push(endIndex)
+    firstIndex = endIndex
   }
-  return { powers, fromColumn, toColumn }
+  if (firstIndex < binCount) endIndices.push(binCount)
+  return { fromColumn, groupIndices, endIndices, powerSums: new Float64Array(endIndices.length) }
+}
+
+/** The `columns` argument of addToRows: the power for each bin of the filled `binGroups`. */
+export function getColumnPowers({ fromColumn, groupIndices, endIndices, powerSums }, columnCount) {
+  const powers = new Float64Array(columnCount)
+  groupIndices.forEach((groupIndex, offset) => {
+    const binCount = endIndices[groupIndex] - (endIndices[groupIndex - 1] ?? 0)
+    powers[fromColumn + offset] = powerSums[groupIndex] / binCount
+  })
+  return { powers, fromColumn, toColumn: fromColumn + groupIndices.length }
 }
 
 /** Returns `remapRow(row)`, which moves a row from `oldEdgesMHz` to `newEdgesMHz`. */

@@ -24,7 +24,7 @@ export function createLiveFeed(
 
   function publishState() {
     const { peakMHz, peakDb, anomalyCount, lineSearchStatus } = recorder.getCounters()
-    const { signalDb = null, baselineDb = null } = recorder.getLastFrame() ?? {}
+    const { signalDb, baselineDb } = recorder.getFrameLevels()
     setState(({ revision }) => ({
       revision: revision + 1,
       readouts: { peakMHz, peakDb, signalDb, baselineDb, anomalyCount },

@@ -94,11 +94,11 @@ test.each([
   'memory stays bounded for %s that never repeat, and the peak survives',
   (_, frameCount, binCount) => {
     const integrator = createIntegrator()
-    const linearPower = new Float64Array(binCount).fill(1)
+    const powerDb = new Float64Array(binCount)
     for (let index = 0; index < frameCount; index++) {
-      linearPower[1] = index === 0 ? 1000 : 1
+      powerDb[1] = index === 0 ? 30 : 0
       const startMHz = 100 + (index * 1400) / frameCount
-      integrator.addFrame({ startMHz, stepMHz: 0.2 / binCount, binCount, linearPower }, 1000)
+      integrator.addFrame({ startMHz, stepMHz: 0.2 / binCount, binCount, powerDb }, 1000)
     }
     integrator.refresh()
     expect(integrator.getTunings().length).toBeLessThanOrEqual(MAX_TUNING_COUNT)

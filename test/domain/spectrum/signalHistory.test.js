@@ -28,6 +28,15 @@ test('a receiver that sends every 30 s leaves no gap rows', () => {
   expect(readColumn(recorder.source.getWaterfall('recent'), 1420)).toEqual(new Array(121).fill(-90))
 })
 
+test('frames within one second are averaged in linear power', () => {
+  const recorder = recordFrames([FLAT_FRAME])
+  const loudFrame = createFrame({ stepMHz: 1, binCount: 41, floorDb: -80 })
+  recorder.addFrames([loudFrame, FLAT_FRAME, FLAT_FRAME], 100)
+  const expectedLevel = expect.closeTo(-90 + 10 * Math.log10(13 / 4), 4)
+  expect(readColumn(recorder.source.getWaterfall('recent'), 1420)).toEqual([expectedLevel])
+  expect([...recorder.source.getPowerSeries().powerDb]).toEqual([expectedLevel])
+})
+
 test('an outage is a gap in the waterfall and the power series', () => {
   const recorder = recordFrames(repeatFrame(FLAT_FRAME, 5))
   recorder.addFrames([FLAT_FRAME], 21_000)
@@ -71,6 +80,16 @@ test('a retune widens the waterfall and leaves earlier rows at their frequencies
   const waterfall = recordFrames(frames).source.getWaterfall('session')
   expect(readColumn(waterfall, 1407)).toEqual([-70, NaN])
   expect(readColumn(waterfall, 1432)).toEqual([NaN, -90])
+})
+
+test('a coarse frame fills fine columns with its nearest bin', () => {
+  const fineFrame = createFrame({ startMHz: 1419, stepMHz: 0.01, binCount: 300 })
+  const coarseFrame = { startMHz: 1419, stepMHz: 1, powerDb: [-10, -20, -30, -40] }
+  const waterfall = recordFrames([fineFrame, coarseFrame]).source.getWaterfall('session')
+  const levelsDb = [1419.1, 1419.6, 1420.4, 1421.4, 1421.9].map(
+    (frequencyMHz) => readColumn(waterfall, frequencyMHz)[1]
+  )
+  expect(levelsDb).toEqual([-10, -20, -20, -30, -40])
 })
 
 test('the power series of a sweep does not jump from hop to hop', () => {

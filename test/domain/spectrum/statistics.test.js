@@ -44,19 +44,16 @@ test.each([
   ['a slope', (random, index) => index / 100],
   ['three repeated levels', (random) => Math.ceil(3 * random.getUniform())],
   ['a comb', (random, index) => (index % 2) * 20 + random.getNormal()],
-])('measureLevels finds the exact median and peak of %s', (_, getLevel) => {
-  for (let seed = 0; seed < 150; seed++) {
+])('measureLevels finds the exact median, peak and anomalies of %s', (_, getLevel) => {
+  for (let seed = 0; seed < 300; seed++) {
     const random = createRandom(seed)
-    const binCount = 1 + 13 * seed
+    const binCount = 1 + 5 * seed
     const powerDb = Float64Array.from({ length: binCount }, (_, index) => getLevel(random, index))
-    const { medianDb, peakIndex } = measureLevels(
-      powerDb,
-      new Float64Array(binCount),
-      new Float64Array(binCount)
-    )
-    expect([medianDb, powerDb[peakIndex]]).toEqual([
-      computeMedianBySorting(powerDb),
-      Math.max(...powerDb),
-    ])
+    const medianDb = computeMedianBySorting(powerDb)
+    expect(measureLevels(powerDb, new Float64Array(binCount), 1.003)).toEqual({
+      medianDb,
+      peakIndex: powerDb.indexOf(Math.max(...powerDb)),
+      anomalyIndices: [...powerDb.keys()].filter((index) => powerDb[index] >= medianDb + 1.003),
+    })
   }
 })

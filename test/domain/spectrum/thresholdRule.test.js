@@ -68,9 +68,11 @@ describe('readouts', () => {
   })
 
   test('signal strength is the mean linear power, and the baseline is the median', () => {
-    const frame = recordFrames([{ startMHz: 1410, stepMHz: 1, powerDb: [0, 0, 10] }]).getLastFrame()
-    expect(frame.signalDb).toBeCloseTo(10 * Math.log10(4), 9)
-    expect(frame.baselineDb).toBe(0)
+    const levels = recordFrames([
+      { startMHz: 1410, stepMHz: 1, powerDb: [0, 0, 10] },
+    ]).getFrameLevels()
+    expect(levels.signalDb).toBeCloseTo(10 * Math.log10(4), 9)
+    expect(levels.baselineDb).toBe(0)
   })
 })
 

@@ -65,7 +65,12 @@ test('a frame during a pause is displayed but not recorded', async () => {
   const { source, readouts } = app.getRecording()
   expect(getLevelAt(source.getSpectrum('live'), 1420.4)).toBe(-60)
   expect(source.getSpectrum('peakHold')).toBeNull()
-  expect(readouts).toMatchObject({ peakMHz: null, anomalyCount: 0, baselineDb: -90 })
+  expect(readouts).toMatchObject({
+    peakMHz: null,
+    anomalyCount: 0,
+    baselineDb: -90,
+    signalDb: expect.closeTo(-86.48, 2),
+  })
   expect(app.getEntry().candidates).toEqual([])
 })
 
