@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -9,8 +9,20 @@ import { AppText } from './AppText.js'
 import { FormScrollView } from './FormScrollView.js'
 import { IconButton } from './IconButton.js'
 
-const WRAPPER_STYLE = { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0 }
-const SURFACE_STYLE = { width: '100%', maxWidth: 560, maxHeight: '96%' }
+const MAX_WIDTH = 560
+const WRAPPER_STYLE = {
+  top: '4%',
+  justifyContent: 'flex-end',
+  alignItems: 'center',
+  marginBottom: 0,
+}
+
+// On iOS, Paper applies width to an outer view, and maxWidth and maxHeight to an inner one. There a
+// maxWidth would align the sheet left, and a maxHeight below 100% would leave a gap under it.
+const getSurfaceStyle = (windowWidth) => ({
+  width: Math.min(windowWidth, MAX_WIDTH),
+  maxHeight: '100%',
+})
 
 function SheetSurface({ title, onClose, isDismissable, footer, children }) {
   const { t } = useTranslation()
@@ -48,6 +60,7 @@ function SheetSurface({ title, onClose, isDismissable, footer, children }) {
  */
 export function Sheet({ isVisible, onClose, isDismissable = true, ...surfaceProps }) {
   const { t } = useTranslation()
+  const { width } = useWindowDimensions()
   if (!isVisible) return null
   return (
     <Portal>
@@ -57,7 +70,7 @@ export function Sheet({ isVisible, onClose, isDismissable = true, ...surfaceProp
         onDismiss={isDismissable ? onClose : undefined}
         overlayAccessibilityLabel={t('dismissSheet')}
         style={WRAPPER_STYLE}
-        contentContainerStyle={SURFACE_STYLE}
+        contentContainerStyle={getSurfaceStyle(width)}
       >
         <SheetSurface onClose={onClose} isDismissable={isDismissable} {...surfaceProps} />
       </Modal>
