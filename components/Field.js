@@ -2,10 +2,14 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { TextInput } from 'react-native-paper'
 
+import { useIsLandscape } from '../hooks/useIsLandscape.js'
 import { AppText } from './AppText.js'
 import { useTheme } from './ThemeProvider.js'
 
 const HIDDEN_STYLE = { display: 'none' }
+const MULTILINE_MIN_HEIGHT = 112
+// A focused note must fit above the keyboard. Beyond this height it scrolls to follow its caret.
+const FOCUSED_MAX_HEIGHT = 176
 
 export function FieldError({ children }) {
   if (!children) return null
@@ -32,6 +36,7 @@ export function Field({
 }) {
   const { colors } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
+  const focusedMaxHeight = useIsLandscape() ? MULTILINE_MIN_HEIGHT : FOCUSED_MAX_HEIGHT
   const validBorderClass = isFocused ? 'border-accent' : 'border-outline'
 
   return (
@@ -50,7 +55,8 @@ export function Field({
           contentStyle={{
             paddingTop: multiline ? 28 : 22,
             paddingBottom: multiline ? 12 : 2,
-            minHeight: multiline ? 112 : 56,
+            minHeight: multiline ? MULTILINE_MIN_HEIGHT : 56,
+            maxHeight: isFocused ? focusedMaxHeight : undefined,
           }}
           onFocus={() => {
             setIsFocused(true)

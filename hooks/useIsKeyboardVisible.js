@@ -1,13 +1,21 @@
-import { useSyncExternalStore } from 'react'
+import { useEffect, useState } from 'react'
 import { Keyboard } from 'react-native'
 
-function subscribeToKeyboard(listener) {
-  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((eventName) =>
-    Keyboard.addListener(eventName, listener)
-  )
-  return () => subscriptions.forEach((subscription) => subscription.remove())
+// KeyboardAvoidingView resizes on the "will" events on iOS. Android sends only the "did" events.
+const VISIBILITY_BY_EVENT_NAME = {
+  keyboardWillShow: true,
+  keyboardDidShow: true,
+  keyboardWillHide: false,
+  keyboardDidHide: false,
 }
 
 export function useIsKeyboardVisible() {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible())
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible())
+  useEffect(() => {
+    const subscriptions = Object.entries(VISIBILITY_BY_EVENT_NAME).map(([eventName, visibility]) =>
+      Keyboard.addListener(eventName, () => setIsVisible(visibility))
+    )
+    return () => subscriptions.forEach((subscription) => subscription.remove())
+  }, [])
+  return isVisible
 }
