@@ -35,7 +35,10 @@ export function createStores(services) {
   return stores
 }
 
-/** Reads the journal, and takes up a session that was in progress when the app last ran. */
+/**
+ * Reads the journal, and takes up a session that was in progress when the app last ran. Rejects if
+ * a journal directory cannot be read, and can then be called again.
+ */
 export async function loadStores({ settingsStore, libraryStore, journalStore, recordingStore }) {
   await settingsStore.getState().load()
   await libraryStore.getState().load()

@@ -19,6 +19,12 @@ export default {
   },
   sessionRow: { subtitle: '{{day}} {{time}} UT · {{duration}}' },
   likelyInterference: 'Likely interference',
+  loadFailure: {
+    title: 'Your journal could not be opened',
+    message:
+      'Nothing in it was changed. If this keeps happening, free up some storage and restart your phone.',
+    action: 'Try again',
+  },
   renderFailure: {
     title: 'This screen could not be shown',
     message: 'Your journal is safe, and a session in progress is still recording.',
