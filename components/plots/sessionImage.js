@@ -8,7 +8,11 @@ import {
   getRightAscensionRange,
   isDriftScan,
 } from '../../domain/spectrum/display/rightAscensionTicks.js'
-import { getSpreadMHz, readSpectrumView } from '../../domain/spectrum/display/spectrumView.js'
+import {
+  getColumnCount,
+  getSpreadMHz,
+  readSpectrumView,
+} from '../../domain/spectrum/display/spectrumView.js'
 import { fitDbRange } from '../../domain/spectrum/display/dbRange.js'
 import {
   computeSpectrumTrace,
@@ -66,7 +70,7 @@ function drawAverage(painter, { source, caption, ...options }) {
   const { area, viewport, masks, lsrCorrectionKmPerS, t } = options
   const reference = source.getReference()
   const view = readSpectrumView(source, 'average', { reference, smoothingBinCount: null })
-  const trace = computeSpectrumTrace(view.spectrum, viewport, area.width)
+  const trace = computeSpectrumTrace(view.spectrum, viewport, getColumnCount(view, area.width))
   const { extent } = measureSpectrumTrace(trace, viewport, masks, getSpreadMHz(view))
   drawSpectrumPlot(painter, { ...options, trace, dbRange: fitDbRange(extent), cursorMHz: null })
 

@@ -8,7 +8,7 @@ import { drawSpectrumPlot } from '../../components/plots/spectrumPlot.js'
 import { drawWaterfallPlot } from '../../components/plots/waterfallPlot.js'
 import { findBin, snapToPeak } from '../../domain/spectrum/display/cursor.js'
 import { isDriftScan } from '../../domain/spectrum/display/rightAscensionTicks.js'
-import { getSpreadMHz } from '../../domain/spectrum/display/spectrumView.js'
+import { getColumnCount, getSpreadMHz } from '../../domain/spectrum/display/spectrumView.js'
 import {
   computeSpectrumTrace,
   measureSpectrumTrace,
@@ -26,7 +26,8 @@ const SNAP_RADIUS = 8
 function useSpectrumTrace({ spectrumView, view, viewport, area, masks, timeMs }) {
   const { trace, extent, peakIndex } = useMemo(() => {
     if (!spectrumView) return { trace: null }
-    const columns = computeSpectrumTrace(spectrumView.spectrum, viewport, Math.round(area.width))
+    const columnCount = getColumnCount(spectrumView, area.width)
+    const columns = computeSpectrumTrace(spectrumView.spectrum, viewport, columnCount)
     return {
       trace: columns,
       ...measureSpectrumTrace(columns, viewport, masks, getSpreadMHz(spectrumView)),

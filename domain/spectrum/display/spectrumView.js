@@ -28,6 +28,11 @@ export function readSpectrumView(source, view, { reference, smoothingBinCount })
   return createSpectrumView(source?.getSpectrum(view), options)
 }
 
+/** A smoothed curve gets two columns for each point of `width`, since one would show as steps. */
+export function getColumnCount({ smoothingBinCount }, width) {
+  return Math.round(smoothingBinCount > 1 ? 2 * width : width)
+}
+
 /** How far wide bins and smoothing spread a narrow interferer to each side, in MHz. */
 export function getSpreadMHz({ stepMHz, smoothingBinCount }) {
   return stepMHz * (1 + smoothingBinCount / 2)
