@@ -1,8 +1,7 @@
 export const HYDROGEN_LINE = { lineName: 'H I', restMHz: 1420.406 }
-export const HYDROXYL_LINE = { lineName: 'OH', restMHz: 1612.231 }
 
 // The OH main lines at 1665.402 and 1667.359 MHz are not searched.
-export const SEARCHED_LINES = [HYDROGEN_LINE, HYDROXYL_LINE]
+export const HYDROXYL_LINE = { lineName: 'OH', restMHz: 1612.231 }
 
 /** The H I rest frequency at the precision that velocities need. */
 export const HYDROGEN_REST_MHZ = 1420.405752

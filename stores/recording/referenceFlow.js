@@ -1,7 +1,7 @@
 import { createReferenceCapture } from '../../domain/spectrum/referenceCapture.js'
 
 /** A reference's noise adds to the average's, and the weakest lines need about a minute. */
-export const REFERENCE_CAPTURE_SECONDS = 60
+const REFERENCE_CAPTURE_SECONDS = 60
 
 /**
  * The steps of capturing a reference: 'aiming' (the dish moves to the ground), 'capturing' and
