@@ -8,9 +8,12 @@ export const MAX_TARGET_NAME_LENGTH = 60
 // A session id names a directory, so it holds no separator or dot.
 export const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/))
 
+// Normalized to UT, because timestamps are sorted as text.
 export const timestampSchema = v.pipe(
   v.string(),
-  v.check((text) => Number.isFinite(Date.parse(text)), 'Expected an ISO 8601 timestamp')
+  v.isoTimestamp(),
+  v.check((text) => Number.isFinite(Date.parse(text)), 'Expected a date that exists'),
+  v.transform(toIsoString)
 )
 
 export const finiteNumberSchema = v.pipe(v.number(), v.finite())

@@ -39,7 +39,7 @@ export function createCheckpoints({ sessionId, recorder, journalStore }) {
       ...recorder.getCounters(),
       ...sessionChanges,
     }
-    return Promise.all([saveFindings(), getJournal().checkpointSession(sessionId, changes)])
+    return Promise.all([saveFindings(), getJournal().updateSession(sessionId, changes)])
   }
 
   function cancelSteps() {
@@ -48,7 +48,7 @@ export function createCheckpoints({ sessionId, recorder, journalStore }) {
   }
 
   function* writeSpectra() {
-    getJournal().checkpointSession(sessionId, { sparkline: recorder.createSparkline() })
+    getJournal().updateSession(sessionId, { sparkline: recorder.createSparkline() })
     yield
     const spectra = yield* recorder.encodeSpectra()
     getJournal().saveSpectra(sessionId, spectra)
