@@ -1,5 +1,5 @@
-// Levels in dB as base64 text, little-endian. Spectra are float32, with NaN for a gap. Waterfall
-// rows and the power series are int16 in steps of 0.01 dB, with -32768 for a gap.
+// Levels in dB as base64 text, little-endian. Spectra and the power series are float32, with NaN for
+// a gap. Waterfall rows are int16 in steps of 0.01 dB, with -32768 for a gap.
 
 import base64 from 'base64-js'
 

@@ -1,5 +1,5 @@
 import { getEnclosingRange } from './grid.js'
-import { decodeQuantizedLevels } from './levelCodec.js'
+import { decodeFloatLevels, decodeQuantizedLevels } from './levelCodec.js'
 import { createWaterfall } from './signalHistory.js'
 import { decodeSpectrum } from './storedSpectra.js'
 
@@ -28,7 +28,7 @@ export function createStoredSource(spectra) {
     getPowerSeries: () =>
       (decoded.powerSeries ??= powerSeries && {
         ...powerSeries,
-        powerDb: decodeQuantizedLevels(powerSeries.powerDb),
+        powerDb: decodeFloatLevels(powerSeries.powerDb),
       }),
   }
 }

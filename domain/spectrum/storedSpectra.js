@@ -102,7 +102,7 @@ export function* encodeSpectra({ integrator, history, reference, excursionEdgesM
     waterfall: waterfall && (yield* encodeWaterfall(waterfall, rowLevels)),
     powerSeries: powerSeries && {
       ...powerSeries,
-      powerDb: encodeQuantizedLevels(powerSeries.powerDb),
+      powerDb: yield* encodeFloatLevels(powerSeries.powerDb),
     },
     excursionEdgesMHz: excursionEdgesMHz.slice(0, MAX_STORED_EDGE_COUNT).map(roundFrequency),
   }
@@ -136,7 +136,7 @@ export function restoreHistory({ waterfall, powerSeries }) {
     powerGrid: {
       startMs: powerSeries.startMs,
       rowDurationMs: powerSeries.stepMs,
-      rows: Array.from(decodeQuantizedLevels(powerSeries.powerDb), (levelDb) =>
+      rows: Array.from(decodeFloatLevels(powerSeries.powerDb), (levelDb) =>
         createRowFromLevels(Float32Array.of(levelDb))
       ),
     },

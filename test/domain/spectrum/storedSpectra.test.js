@@ -23,6 +23,13 @@ test('the stored waterfall is within 0.005 dB of the live one', () => {
   ).toBeLessThan(0.00501)
 })
 
+test('the stored power series equals the live one', () => {
+  const recorder = recordFrames(HYDROGEN_FRAMES)
+  expect(createStoredSource(recorder.getSpectra()).getPowerSeries()).toEqual(
+    recorder.source.getPowerSeries()
+  )
+})
+
 test('gaps survive storage', () => {
   const recorder = recordFrames(repeatFrame(createFrame(), 3))
   recorder.addFrames([createFrame()], 10_000)
