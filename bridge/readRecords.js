@@ -23,14 +23,16 @@ async function* readLines(stream, inputName) {
 }
 
 /**
- * Yields the result of `parseLine(text)` for each line of `stream`. Blank lines are ignored, and a
- * result with a `problem` is passed to `onSkippedLine`. Throws if the input has no valid line.
+ * Yields the result of `parseLine(text)` for each line of `stream`, with `followsSkippedLine` added.
+ * Blank lines are ignored, and a result with a `problem` is passed to `onSkippedLine`. Throws if the
+ * input has no valid line.
  */
 export async function* readRecords(stream, { inputName, formatName, parseLine, onSkippedLine }) {
   let lineNumber = 0
   let invalidLineCount = 0
   let firstProblem = null
   let hasValidLine = false
+  let followsSkippedLine = false
 
   for await (const line of readLines(stream, inputName)) {
     lineNumber += 1
@@ -40,13 +42,15 @@ export async function* readRecords(stream, { inputName, formatName, parseLine, o
     const result = parseLine(text)
     if (!result.problem) {
       hasValidLine = true
-      yield result
+      yield { ...result, followsSkippedLine }
+      followsSkippedLine = false
       continue
     }
     const problem = `line ${lineNumber}: ${result.problem}`
     firstProblem ??= problem
     onSkippedLine(problem)
     invalidLineCount += 1
+    followsSkippedLine = true
     if (!hasValidLine && invalidLineCount >= MAX_LEADING_INVALID_LINE_COUNT) break
   }
 

@@ -17,6 +17,7 @@ export async function* groupSweeps(records) {
   let previousHop = null
   let lastLowHz = null
   let startMs = null
+  let isFirstSweep = true
 
   function takeHops() {
     const hops = [...hopsByLowHz.values()]
@@ -25,15 +26,16 @@ export async function* groupSweeps(records) {
     return hops
   }
 
-  for await (const { hop } of records) {
+  for await (const { hop, followsSkippedLine } of records) {
     const [firstLowHz] = hopsByLowHz.keys()
-    if (hopsByLowHz.has(hop.lowHz)) {
-      lastLowHz = previousHop.lowHz
-      yield { hops: takeHops(), startMs, endMs: hop.timeMs }
-    } else if (hop.lowHz < firstLowHz && hop.timeMs > previousHop.timeMs) {
-      // The input began in the middle of a sweep, which is discarded.
-      lastLowHz = previousHop.lowHz
-      takeHops()
+    const isRecurring = hopsByLowHz.has(hop.lowHz)
+    if (isRecurring || (hop.lowHz < firstLowHz && hop.timeMs > previousHop.timeMs)) {
+      // A skipped row may have been the last hop.
+      if (!followsSkippedLine) lastLowHz = previousHop.lowHz
+      const hops = takeHops()
+      // Input that begins in the middle of a sweep lacks that sweep's first hops.
+      if (isRecurring || !isFirstSweep) yield { hops, startMs, endMs: hop.timeMs }
+      isFirstSweep = false
     }
 
     if (hopsByLowHz.size === 0) startMs = (previousHop ?? hop).timeMs

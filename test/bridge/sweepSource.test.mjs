@@ -234,3 +234,15 @@ test('corrupted input gives only frames that the app accepts, or a BridgeError',
     { seed: 1420, numRuns: 500 }
   )
 })
+
+for (const [name, rowIndex, expectedBinCounts] of [
+  ['last row of the first sweep', 2, [8, 12, 12]],
+  ['first row of the second sweep', 3, [12, 8, 12]],
+  ['last row of the second sweep', 5, [12, 8, 12]],
+]) {
+  test(`a bad ${name} costs only its own hop`, async () => {
+    const rows = [...TWO_SWEEPS, ...formatRtlPowerSweep('12:00:02')].with(rowIndex, 'oops\n')
+    const binCounts = (await readFrames(rows)).map(({ powerDb }) => powerDb.length)
+    assert.deepEqual(binCounts, expectedBinCounts)
+  })
+}
