@@ -3,6 +3,7 @@ import { mergeReferences } from '../journal/references.js'
 import { PREFERENCE_NAMES } from '../journal/settings.js'
 import { isUpdatedLater } from '../journal/storedFormat.js'
 import { isInProgress } from '../journal/summary.js'
+import { mergeComparisons } from '../solar/comparison.js'
 
 /** The union by id, with the later version of each record. Returns `localRecords` if unchanged. */
 export function mergeRecords(localRecords, backupRecords) {
@@ -36,16 +37,27 @@ export function mergeSettings(localSettings, backupSettings) {
   return settings
 }
 
+/** The comparison to store, or null if the backup adds nothing to the local one. */
+function findComparisonUpdate(localComparison, backupComparison) {
+  if (!localComparison || !backupComparison) return backupComparison
+  const isSameAsLocal = (other) => JSON.stringify(other) === JSON.stringify(localComparison)
+  if (isSameAsLocal(backupComparison)) return null
+  const comparison = mergeComparisons(localComparison, backupComparison)
+  return isSameAsLocal(comparison) ? null : comparison
+}
+
 /**
  * Returns the parts of one session that a restore must write, as `[partName, value]` in write
  * order. `local` and `backup` are `{ session, events, candidates, spectra, comparison }`; `local`
  * is null for a session that the journal lacks.
  */
 export function planSessionMerge({ local, backup, isAnotherInProgress }) {
-  // The recorder owns the session in progress.
-  if (local && isInProgress(local.session)) return []
-
   const isBackupLater = !local || isUpdatedLater(backup.session, local.session)
+  // The recorder owns the session in progress, and releases it when it is completed.
+  const isCompletedByBackup =
+    isBackupLater && local?.session.status === 'paused' && !isInProgress(backup.session)
+  if (local && isInProgress(local.session) && !isCompletedByBackup) return []
+
   // Only the same recording can supply what a damaged file lost.
   const isSameRecording = local?.session.checkpointUT === backup.session.checkpointUT
   const parts = []
@@ -60,10 +72,8 @@ export function planSessionMerge({ local, backup, isAnotherInProgress }) {
 
   if (backup.spectra && (isBackupLater || !local.spectra)) parts.push(['spectra', backup.spectra])
 
-  const getFetchedMs = (comparison) => (comparison ? Date.parse(comparison.fetchedAt) : -Infinity)
-  if (getFetchedMs(backup.comparison) > getFetchedMs(local?.comparison)) {
-    parts.push(['comparison', backup.comparison])
-  }
+  const comparison = findComparisonUpdate(local?.comparison, backup.comparison)
+  if (comparison) parts.push(['comparison', comparison])
 
   if (!isBackupLater) return parts
   const session = isInProgress(backup.session)

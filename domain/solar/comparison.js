@@ -30,6 +30,13 @@ function mergeActivity(cached, fresh) {
   }
 }
 
+/** Two cached comparisons of one session as one, as if the later had refreshed the earlier. */
+export function mergeComparisons(first, second) {
+  const isSecondEarlier = Date.parse(second.fetchedAt) < Date.parse(first.fetchedAt)
+  const [earlier, later] = isSecondEarlier ? [second, first] : [first, second]
+  return { ...later, ...mergeActivity(earlier, later) }
+}
+
 function isActivityEmpty({ xray, flares, radioEvents, solarIndices }) {
   const hasIndex = Object.values(solarIndices).some((value) => value !== null)
   return xray.length + flares.length + radioEvents.length === 0 && !hasIndex
@@ -45,6 +52,12 @@ export function updateComparison({ session, cached, activity, currentTimeMs }) {
   }
   if (!cached) return fetched
 
+  // A part that was cached after its publication is not missing when its feed fails now.
+  if (!isPublicationPending(cached, session)) {
+    fetched.missingParts = activity.missingParts.filter((part) =>
+      cached.missingParts.includes(part)
+    )
+  }
   const isFluxExpected =
     cached.xray.length > 0 && isFluxRetained(getComparisonWindow(session), currentTimeMs)
   const isResponseEmpty = isFluxExpected ? activity.xray.length === 0 : isActivityEmpty(activity)

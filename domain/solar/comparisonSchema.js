@@ -46,6 +46,6 @@ export const comparisonSchema = v.object({
   flares: v.array(flareSchema),
   radioEvents: v.array(radioEventSchema),
   solarIndices: solarIndicesSchema,
-  // The parts whose feed failed in the last successful fetch.
+  // The parts whose feed failed in the last successful fetch, unless already cached in full.
   missingParts: v.array(v.picklist(['flares', 'radioEvents', 'solarIndices'])),
 })

@@ -9,6 +9,7 @@ import {
   restoreZip,
 } from '../fixtures/journalContent.js'
 import {
+  createComparisonRecord,
   createEventRecord,
   createRecordingSessionRecord,
   createSpectraRecord,
@@ -131,6 +132,19 @@ describe('restore', () => {
     expect([session.weatherNotes, events.map(({ id }) => id)]).toEqual(['Fog', ['event1', 'local']])
   })
 
+  test.each(['the phone', 'the backup'])(
+    'keeps cached flux when %s has a later comparison without it',
+    async (laterHolder) => {
+      const [app, otherPhone] = [await launchFilled(), await launchFilled()]
+      const laterComparison = createComparisonRecord({ fetchedAt: '2026-03-25T00:00:00.000Z' })
+      await (laterHolder === 'the phone' ? app : otherPhone)
+        .getJournal()
+        .saveComparison('session1', { ...laterComparison, xray: [] })
+      await restoreZip(app, await exportZip(otherPhone))
+      expect(await app.getJournal().readComparison('session1')).toEqual(laterComparison)
+    }
+  )
+
   test.each(['session', 'events', 'candidates', 'spectra', 'comparison'])(
     'brings back what a damaged %s file lost',
     async (name) => {
@@ -189,6 +203,19 @@ describe('a session that was in progress', () => {
     const app = await launchRecording('session2')
     await restoreZip(app, await exportZip(await launchRecording('session1')))
     expect(await readSession(app)).toMatchObject({ status: 'completed', endUT: CHECKPOINT_UT })
+  })
+
+  test('is finished by a later backup in which it is completed', async () => {
+    const source = await launchRecording('session1')
+    const app = await launchJournal()
+    await restoreZip(app, await exportZip(source))
+    await source.getJournal().updateSession('session1', {
+      status: 'completed',
+      endUT: '2026-03-14T23:00:00.000Z',
+      activeSeconds: 7200,
+    })
+    await restoreZip(app, await exportZip(source))
+    expect(await readSession(app)).toMatchObject({ status: 'completed', activeSeconds: 7200 })
   })
 
   test('keeps recording when the backup holds the same session', async () => {

@@ -5,7 +5,11 @@ import { updateComparison } from '../../../domain/solar/comparison.js'
 import { comparisonSchema } from '../../../domain/solar/comparisonSchema.js'
 import { createSolarActivity, SOLAR_SCENARIOS } from '../../fakes/fakeSolarSource.js'
 import { WINDOW } from '../../fixtures/noaaFeeds.js'
-import { createSolarSessionRecord, SOON_AFTER_SESSION_UT } from '../../fixtures/solarRecords.js'
+import {
+  createSolarSessionRecord,
+  DAYS_AFTER_SESSION_UT,
+  SOON_AFTER_SESSION_UT,
+} from '../../fixtures/solarRecords.js'
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 40 }
 const scenariosArbitrary = fc.array(fc.constantFrom(...SOLAR_SCENARIOS), { minLength: 1 })
@@ -43,3 +47,14 @@ test('any sequence of responses leaves a comparison that its schema reads unchan
   })
   await fc.assert(property, PROPERTY_OPTIONS)
 })
+
+test.each([
+  ['after', DAYS_AFTER_SESSION_UT, []],
+  ['before', SOON_AFTER_SESSION_UT, ['radioEvents', 'solarIndices']],
+])(
+  'failed feeds with a cache from %s publication (%s) leave %j missing',
+  (_, fetchedAt, expectedParts) => {
+    const cached = { ...applyScenario(null, 'flare'), fetchedAt }
+    expect(applyScenario(cached, 'fluxOnly').missingParts).toEqual(expectedParts)
+  }
+)
