@@ -1,6 +1,8 @@
 // React Native's URL class validates nothing, and Android throws a native exception for a
 // WebSocket URL that it cannot parse, so every part of an address is checked here.
 
+import { removeInvisibleCharacters } from '../journal/parseDecimal.js'
+
 export const DEFAULT_RECEIVER_PORT = 8765
 
 const MAX_ADDRESS_LENGTH = 253
@@ -17,11 +19,9 @@ const HOST_LABEL_PATTERN = /^[a-z0-9_](?:[a-z0-9_-]{0,61}[a-z0-9_])?$/
 const PATH_PATTERN = /^(?:[\w\-.~/?=&+,:@]|%[0-9a-f]{2})*$/i
 
 function removeStrayCharacters(text) {
-  return text
-    .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
+  return removeInvisibleCharacters(text)
     .replace(/\s+/g, ' ')
     .replace(/ ?([.,:/]) ?/g, '$1')
-    .trim()
 }
 
 function normalizeIpv4Host(labels) {

@@ -66,8 +66,9 @@ export function parseCoordinatePair(kind, texts, original = null) {
  * Splits a text that holds both angles, as maps and catalogues give them, into the two texts.
  * Returns null when the text is one valid angle, or unless exactly one split is valid.
  */
-export function splitCoordinatePair(kind, text) {
+export function splitCoordinatePair(kind, pastedText) {
   const [first] = COORDINATE_PAIRS[kind]
+  const text = pastedText.replace(/[()]/g, '')
   if (text.length > MAX_PAIR_LENGTH || !first.parseText(text).errorCode) return null
   const validSplits = [...text.matchAll(/[\s,;·]+/g)]
     // A comma between two digits is a decimal mark, unless the text has decimal points.

@@ -2,6 +2,7 @@
 // is the quantity followed by the cause, such as 'declinationRange'.
 
 import { formatNumber } from '../journal/formatNumber.js'
+import { removeInvisibleCharacters } from '../journal/parseDecimal.js'
 import { DEGREES_PER_HOUR, normalizeDegrees } from './angles.js'
 import { formatSexagesimal, parseSexagesimal } from './sexagesimal.js'
 
@@ -24,7 +25,7 @@ function convertHemisphereToSign(text, [positiveLetter, negativeLetter]) {
 
 function parseDegrees(text, { quantity, minDeg, maxDeg, hemisphereLetters }) {
   const signedText = hemisphereLetters
-    ? convertHemisphereToSign(text.trim(), hemisphereLetters)
+    ? convertHemisphereToSign(removeInvisibleCharacters(text), hemisphereLetters)
     : text
   if (signedText === null) return { errorCode: `${quantity}Format` }
 

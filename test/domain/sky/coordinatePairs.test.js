@@ -30,6 +30,7 @@ test('parseCoordinatePair keeps the precision of an angle whose text is unchange
 
 test.each([
   ['geographic', '48.145, 11.607', ['48.145', '11.607']],
+  ['geographic', '(48.145, 11.607)', ['48.145', '11.607']],
   ['geographic', '-33.87,151.21', ['-33.87', '151.21']],
   ['geographic', '48,145 11,607', ['48,145', '11,607']],
   ['geographic', '48°08\'42.0"N 11°36\'25.2"E', ['48°08\'42.0"N', '11°36\'25.2"E']],

@@ -223,3 +223,12 @@ test('a formatted declination parses to within 0.5″', async () => {
     PROPERTY_OPTIONS
   )
 })
+
+test.each([
+  [parseRightAscension, '05:35:17'],
+  [parseDeclination, '−05:23:28'],
+  [parseLatitude, '33.87° S'],
+  [parseLongitude, 'W 79.84'],
+])('%p ignores the invisible characters that come with a pasted "%s"', (parseText, text) => {
+  expect(parseText(`\u202a${text}\u200e\u202c`)).toEqual(parseText(text))
+})
