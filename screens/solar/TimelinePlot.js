@@ -24,7 +24,11 @@ export function TimelinePlot({ timeline, onCursorChange, style }) {
 
   const draw = useCallback(
     (painter, canvasSize) => {
-      const labels = { unit: t('plot.unit'), lanes: t('plot.lanes', { returnObjects: true }) }
+      const labels = {
+        unit: t('plot.unit'),
+        lanes: t('plot.lanes', { returnObjects: true }),
+        interference: t('plots:interferencePin'),
+      }
       drawTimeline(painter, canvasSize, { ...timeline, labels })
     },
     [t, timeline]

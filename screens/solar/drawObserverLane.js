@@ -30,7 +30,10 @@ function drawPowerCurve(painter, { area, timeScale, powerSeries }) {
 }
 
 /** The session's own record: its power curve, bursts, marks and line candidates. */
-export function drawObserverLane(painter, { area, timeScale, powerSeries, events, candidates }) {
+export function drawObserverLane(
+  painter,
+  { area, timeScale, powerSeries, events, candidates, interferenceLabel }
+) {
   const color = painter.colors.event
   const bottom = area.y + area.height
   for (const event of events) {
@@ -44,12 +47,12 @@ export function drawObserverLane(painter, { area, timeScale, powerSeries, events
   }
   drawPins(painter, {
     area,
-    pins: candidates.map(({ firstUT, lineName }) => ({
+    pins: candidates.map(({ firstUT, lineName, likelyInterference }) => ({
       x: timeScale(Date.parse(firstUT)),
       y: bottom - CURVE_PADDING,
-      label: lineName,
+      label: likelyInterference ? interferenceLabel : lineName,
       color: painter.colors.outline,
-      textColor: painter.colors.amber,
+      textColor: likelyInterference ? painter.colors.primary : painter.colors.amber,
     })),
   })
 }

@@ -88,7 +88,14 @@ export function drawTimeline(painter, size, timeline) {
     const x = timeScale(Date.parse(matchedEvent.ut))
     drawMarkerLine(painter, { area: areas.whole, x, color: colors.event })
   }
-  drawObserverLane(painter, { area: areas.observer, timeScale, powerSeries, events, candidates })
+  drawObserverLane(painter, {
+    area: areas.observer,
+    timeScale,
+    powerSeries,
+    events,
+    candidates,
+    interferenceLabel: labels.interference,
+  })
   if (cursorMs !== null) {
     const sample = findSampleAt(xray, cursorMs)
     const y = sample ? getY(sample.flux) : NaN

@@ -4,8 +4,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
+import * as markers from '../../components/plots/markers.js'
 import { MS_PER_HOUR } from '../../domain/journal/formatTime.js'
 import { createFakeSolarSource } from '../fakes/fakeSolarSource.js'
+import { createCandidateRecord } from '../fixtures/journalRecords.js'
 import {
   createBurstRecord,
   createSolarSessionRecord,
@@ -151,6 +153,20 @@ test.each([
   const { pixels } = readPlotPixels(/^Solar activity/)
   const column = pixels.filter((_, index) => index % 368 === 247)
   expect(column.some(({ red, blue }) => red - blue > 100)).toBe(isExpected)
+})
+
+test.each([
+  [false, 'H I'],
+  [true, 'Likely RFI'],
+])('a candidate with likelyInterference %s is pinned as %s', async (likelyInterference, label) => {
+  const drawPins = jest.spyOn(markers, 'drawPins')
+  const { stores } = await openComparison()
+  const candidate = createCandidateRecord({ likelyInterference })
+  await act(() => stores.journalStore.getState().setCandidates(SOLAR_SESSION_ID, [candidate]))
+  await layOutTimeline(/^Solar activity/)
+  const labels = drawPins.mock.calls.flatMap(([, { pins }]) => pins.map((pin) => pin.label))
+  drawPins.mockRestore()
+  expect(labels).toContain(label)
 })
 
 test('the SolarHam link opens its home page', async () => {
