@@ -1,7 +1,8 @@
 import { getLowerEdge, getUpperEdge } from './grid.js'
 
-// Excursion edges are inset by this part of a bin, so that neighbouring bins never overlap.
-const EDGE_INSET_BINS = 0.25
+// Excursion edges are inset by this part of a bin, so that neighbouring bins of one grid do not
+// overlap. With more, a carrier near a bin's edge would count again after a retune.
+const EDGE_INSET_BINS = 0.001
 
 // Bounds the memory that a receiver with ever-changing grids can take.
 const MAX_TRACKED_EDGE_COUNT = 262_144

@@ -45,6 +45,13 @@ describe('anomalyCount', () => {
     expect(countAnomalies([createSpikeFrame(), retunedFrame, createSpikeFrame()])).toBe(1)
   })
 
+  test('counts a carrier once while the grid drifts past it', () => {
+    const frames = Array.from({ length: 20 }, (_, index) =>
+      createFrame({ startMHz: 1400 + 0.007 * index, signals: [{ frequencyMHz: 1410 }] })
+    )
+    expect(countAnomalies(frames)).toBe(1)
+  })
+
   test('counts a carrier once in a sweep sent as one frame for each hop', () => {
     const hops = [1400, 1410, 1420].map((startMHz) =>
       createFrame({ startMHz, binCount: 200, signals: [{ frequencyMHz: startMHz + 5 }] })
