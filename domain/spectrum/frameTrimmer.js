@@ -1,5 +1,5 @@
 import { findExcursions } from './excursions.js'
-import { findBinRange, getBinFrequency, sliceGrid } from './grid.js'
+import { findBinRange, getBinFrequency, getGridRange, sliceGrid } from './grid.js'
 import { measureLevels } from './measureLevels.js'
 
 /** The grid of a parsed frame. */
@@ -9,8 +9,8 @@ export function getFrameGrid({ startMHz, stepMHz, powerDb }) {
 
 /**
  * Returns `trimFrame(frame)`, which keeps the bins centred inside `span` and measures them:
- * `{ startMHz, stepMHz, binCount, powerDb, baselineDb, peakMHz, peakDb, excursions }`, or null when
- * no bin is inside. The next call overwrites `powerDb`.
+ * `{ startMHz, stepMHz, binCount, powerDb, baselineDb, peakMHz, peakDb, excursions, passband }`, or
+ * null when no bin is inside. The next call overwrites `powerDb`.
  */
 export function createFrameTrimmer(span, thresholdDb) {
   let levelsDb = new Float64Array(0)
@@ -38,6 +38,7 @@ export function createFrameTrimmer(span, thresholdDb) {
       peakMHz: getBinFrequency(frameGrid, fromIndex + peakIndex),
       peakDb: powerDb[peakIndex],
       excursions: findExcursions(anomalyIndices),
+      passband: getGridRange(frameGrid),
     }
   }
 }

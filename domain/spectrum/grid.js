@@ -14,6 +14,18 @@ export function getUpperEdge(grid) {
   return grid.startMHz + (grid.binCount - 0.5) * grid.stepMHz
 }
 
+export function getWidthMHz(grid) {
+  return grid.binCount * grid.stepMHz
+}
+
+/** Negative for grids that are apart. */
+export function getOverlapMHz(first, second) {
+  return (
+    Math.min(getUpperEdge(first), getUpperEdge(second)) -
+    Math.max(getLowerEdge(first), getLowerEdge(second))
+  )
+}
+
 export function getBinFrequency(grid, binIndex) {
   return grid.startMHz + binIndex * grid.stepMHz
 }

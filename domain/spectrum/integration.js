@@ -1,11 +1,12 @@
 // An integration is the accumulated power on one grid:
-// `{ startMHz, stepMHz, binCount, frameCount, powerSums, peakPowers, isBlended }`.
+// `{ startMHz, stepMHz, binCount, frameCount, powerSums, peakPowers, isBlended, passbands }`.
 // `powerSums[i] / frameCount` is the mean linear power, and NaN in both arrays marks a gap.
 // `isBlended` means that the passbands of different tunings were averaged in it, which leaves steps
-// that a line search would take for signal.
+// that a line search would take for signal. For `passbands` see passbands.js.
 
 import { LOG_POWER_PER_DB } from './decibels.js'
 import { getLowerEdge, getUpperEdge, sliceGrid } from './grid.js'
+import { addPassbandFrames, combinePassbands, copyPassbands } from './passbands.js'
 
 export function createIntegration({ startMHz, stepMHz, binCount }) {
   return {
@@ -16,6 +17,7 @@ export function createIntegration({ startMHz, stepMHz, binCount }) {
     powerSums: new Float64Array(binCount),
     peakPowers: new Float64Array(binCount),
     isBlended: false,
+    passbands: [],
   }
 }
 
@@ -26,7 +28,7 @@ export function createIntegration({ startMHz, stepMHz, binCount }) {
  */
 export function addFrameToIntegration(
   integration,
-  { powerDb, binCount },
+  { powerDb, binCount, passband },
   binGroups = { endIndices: [binCount], powerSums: [0] }
 ) {
   const { exp } = Math
@@ -48,6 +50,7 @@ export function addFrameToIntegration(
     totalPower += groupSum
   }
   integration.frameCount += 1
+  addPassbandFrames(integration.passbands, passband, 1)
   return totalPower
 }
 
@@ -56,6 +59,7 @@ export function sliceIntegration(integration, fromIndex, toIndex) {
   return {
     ...integration,
     ...sliceGrid(integration, fromIndex, toIndex),
+    passbands: copyPassbands(integration),
     powerSums: integration.powerSums.subarray(fromIndex, toIndex),
     peakPowers: integration.peakPowers.subarray(fromIndex, toIndex),
   }
@@ -142,5 +146,10 @@ export function resampleIntegrations(sources, grid) {
     powerSums[index] *= frameCount / frameCounts[index]
     if (frameCounts[index] === 0) peakPowers[index] = NaN
   }
-  return { ...target, frameCount, isBlended: sources.some((source) => source.isBlended) }
+  return {
+    ...target,
+    frameCount,
+    isBlended: sources.some((source) => source.isBlended),
+    passbands: combinePassbands(sources, grid),
+  }
 }

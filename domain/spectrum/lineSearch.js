@@ -1,19 +1,19 @@
 // Chooses what the H I detector analyses. Averaging two tunings leaves a step where one passband
 // ends, so the detector gets one passband at a time, the longest integration first.
 
+import { greatest } from 'd3-array'
+
 import { detectHydrogenLine } from './detection/hydrogenLine.js'
-import { getLowerEdge, getUpperEdge } from './grid.js'
+import { getGridRange, getLowerEdge, getUpperEdge } from './grid.js'
 import { computeAverageSegment } from './integration.js'
 import { HYDROGEN_LINE, LINE_WINDOW_MHZ } from './lineTable.js'
 import { mergeIntegrations } from './mergeIntegrations.js'
+import { isReferenceApplicable, isSamePassband, PASSBAND_TOLERANCE } from './passbands.js'
 
 const MAX_PASSBAND_COUNT = 3
 
 // Hops further than this from H I cannot matter to the detector.
 const HOP_RANGE_MHZ = 3
-
-// Part of the bandwidth by which the edges of two passbands may differ.
-const PASSBAND_TOLERANCE = 0.02
 
 /** A negative `distanceMHz` requires `grid` to extend that far on both sides of H I. */
 function isNearHydrogen(grid, distanceMHz) {
@@ -22,14 +22,6 @@ function isNearHydrogen(grid, distanceMHz) {
 }
 
 const coversLineWindow = (grid) => isNearHydrogen(grid, -LINE_WINDOW_MHZ)
-
-function sharesPassband(first, second) {
-  const toleranceMHz = first.binCount * first.stepMHz * PASSBAND_TOLERANCE
-  return (
-    Math.abs(getLowerEdge(first) - getLowerEdge(second)) <= toleranceMHz &&
-    Math.abs(getUpperEdge(first) - getUpperEdge(second)) <= toleranceMHz
-  )
-}
 
 const mergeWithoutSteps = (tunings) =>
   mergeIntegrations(tunings).filter(({ isBlended }) => !isBlended)
@@ -47,7 +39,7 @@ function* generateSearchInputs(tunings) {
     const [longest] = remaining
     // A receiver that tracks the Doppler shift moves its grid slightly from frame to frame.
     const isAlike = (tuning) =>
-      sharesPassband(longest, tuning) &&
+      isSamePassband(getGridRange(longest), getGridRange(tuning)) &&
       Math.abs(tuning.stepMHz / longest.stepMHz - 1) < PASSBAND_TOLERANCE
     yield mergeIntegrations(remaining.filter(isAlike))
     remaining = remaining.filter((tuning) => !isAlike(tuning))
@@ -56,21 +48,19 @@ function* generateSearchInputs(tunings) {
     yield mergeWithoutSteps(nearbyTunings)
 }
 
-/** Dividing by the passband of another tuning adds ripple instead of removing it. */
-function isReferenceValid(reference, integrations) {
-  const referenceGrids = reference ? [reference.grid, ...reference.spectrum] : []
-  return integrations.some((integration) =>
-    referenceGrids.some((grid) => sharesPassband(integration, grid))
-  )
+/** Storage keeps the tunings only as one average, which a resumed session cannot search. */
+function isMostlyBlended(tunings) {
+  const hydrogenTunings = tunings.filter((tuning) => isNearHydrogen(tuning, 0))
+  return Boolean(greatest(hydrogenTunings, (tuning) => tuning.frameCount)?.isBlended)
 }
 
 /** The result of detectHydrogenLine on the first input that gives a conclusive one. */
-export function searchHydrogenLine(tunings, { reference, referenceSpectrum, masks }) {
+function searchInputs(tunings, { reference, referenceSpectrum, masks }) {
   let bestResult = null
   for (const integrations of generateSearchInputs(tunings)) {
     const result = detectHydrogenLine({
       average: integrations.map(computeAverageSegment),
-      reference: isReferenceValid(reference, integrations) ? referenceSpectrum : null,
+      reference: isReferenceApplicable(reference, integrations) ? referenceSpectrum : null,
       masks,
     })
     if (result.status === 'found') return result
@@ -79,4 +69,10 @@ export function searchHydrogenLine(tunings, { reference, referenceSpectrum, mask
     if (result.status === 'none' || !bestResult) bestResult = result
   }
   return bestResult ?? { status: 'notCovered' }
+}
+
+/** Returns null when the frames that can be searched are too few to overrule an earlier result. */
+export function searchHydrogenLine(tunings, options) {
+  const result = searchInputs(tunings, options)
+  return result.status !== 'found' && isMostlyBlended(tunings) ? null : result
 }

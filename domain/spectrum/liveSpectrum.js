@@ -7,8 +7,9 @@ import { convertPowerToDb } from './decibels.js'
 import {
   countBins,
   findBinRange,
-  getLowerEdge,
+  getOverlapMHz,
   getUpperEdge,
+  getWidthMHz,
   isSameGrid,
   sliceGrid,
 } from './grid.js'
@@ -16,10 +17,7 @@ import { MAX_TOTAL_BIN_COUNT, MAX_TUNING_COUNT } from './integrator.js'
 
 /** True when the grids share more than half of the narrower one. The hops of a sweep share less. */
 function isMostlyOverlapping(first, second) {
-  const overlapMHz =
-    Math.min(getUpperEdge(first), getUpperEdge(second)) -
-    Math.max(getLowerEdge(first), getLowerEdge(second))
-  return overlapMHz > Math.min(first.binCount * first.stepMHz, second.binCount * second.stepMHz) / 2
+  return getOverlapMHz(first, second) > Math.min(getWidthMHz(first), getWidthMHz(second)) / 2
 }
 
 function buildSpectrum(tunings) {
@@ -41,7 +39,10 @@ export function createLiveSpectrum() {
   let latestTuning = null
   let spectrum = null
 
-  function addTuning({ startMHz, stepMHz, binCount }) {
+  function addTuning(frame) {
+    const { startMHz, stepMHz, binCount } = frame
+    // A drifting receiver has a new grid in every frame, and keeps its cadence.
+    const replacedTuning = tunings.find((other) => isMostlyOverlapping(other, frame))
     const tuning = {
       startMHz,
       stepMHz,
@@ -49,8 +50,8 @@ export function createLiveSpectrum() {
       powerDb: new Float64Array(binCount),
       frameNumber: 0,
       previousFrameNumber: 0,
-      timeMs: null,
-      intervalMs: null,
+      timeMs: replacedTuning?.timeMs ?? null,
+      intervalMs: replacedTuning?.intervalMs ?? null,
     }
     tunings = [...tunings.filter((other) => !isMostlyOverlapping(other, tuning)), tuning]
     while (tunings.length > MAX_TUNING_COUNT || countBins(tunings) > MAX_TOTAL_BIN_COUNT) {

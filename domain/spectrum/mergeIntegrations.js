@@ -48,7 +48,9 @@ function combineSources(region) {
   const { sources, grid } = region
   if (sources.length === 1 && sources[0].binCount === grid.binCount) return sources[0]
   const combined = resampleIntegrations(sources, grid)
-  combined.isBlended ||= sources.some((source) => leavesStep(source, region))
+  // The parts into which storage splits one passband join without a step.
+  combined.isBlended ||=
+    combined.passbands.length > 1 && sources.some((source) => leavesStep(source, region))
   return combined
 }
 

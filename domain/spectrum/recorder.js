@@ -11,6 +11,7 @@ import { createIntegrator } from './integrator.js'
 import { searchHydrogenLine } from './lineSearch.js'
 import { HYDROGEN_LINE, HYDROXYL_LINE } from './lineTable.js'
 import { createLiveSource } from './liveSource.js'
+import { isReferenceApplicable } from './passbands.js'
 import { getReferenceGrid } from './referenceCapture.js'
 import { createSignalHistory } from './signalHistory.js'
 import { createSparkline } from './sparkline.js'
@@ -42,6 +43,7 @@ export function createRecorder({
   let masks = initialMasks
   let reference = spectra?.reference ?? null
   let referenceSpectrum = reference && decodeSpectrum(reference.spectrum)
+  let appliedReference = selectAppliedReference()
   let candidates = storedCandidates
   let reportedCandidates = candidates
   let lineSearchStatus = session.lineSearchStatus
@@ -50,6 +52,10 @@ export function createRecorder({
   let isRecording = session.status === 'recording'
   let excludedUntilMs = -Infinity
   let lastTimeMs = Date.parse(session.checkpointUT ?? session.startUT)
+
+  function selectAppliedReference() {
+    return isReferenceApplicable(reference, integrator.getTunings()) ? referenceSpectrum : null
+  }
 
   function followClock(timeMs) {
     if (timeMs < lastTimeMs) {
@@ -91,15 +97,20 @@ export function createRecorder({
 
   function refreshLineSearch(timeMs) {
     if (!isLineSearchStale || integrator.getTunings().length === 0) return
-    const { status, line } = searchHydrogenLine(integrator.getTunings(), {
+    isLineSearchStale = false
+    nextLineSearchMs = timeMs + LINE_SEARCH_INTERVAL_MS
+    const result = searchHydrogenLine(integrator.getTunings(), {
       reference,
       referenceSpectrum,
       masks,
     })
-    candidates = updateIntegratedCandidate(candidates, { session, detectedLine: line, timeMs })
-    lineSearchStatus = status
-    isLineSearchStale = false
-    nextLineSearchMs = timeMs + LINE_SEARCH_INTERVAL_MS
+    if (!result) return
+    candidates = updateIntegratedCandidate(candidates, {
+      session,
+      detectedLine: result.line,
+      timeMs,
+    })
+    lineSearchStatus = result.status
   }
 
   function repeatLineSearch() {
@@ -117,7 +128,7 @@ export function createRecorder({
       liveSpectrum,
       integrator,
       history,
-      getReference: () => referenceSpectrum,
+      getReference: () => appliedReference,
     }),
     addFrame,
 
@@ -126,6 +137,7 @@ export function createRecorder({
       followClock(timeMs)
       history.publishRows()
       integrator.refresh()
+      appliedReference = selectAppliedReference()
       if (timeMs >= nextLineSearchMs) refreshLineSearch(timeMs)
     },
 
@@ -154,6 +166,7 @@ export function createRecorder({
     setReference(newReference) {
       reference = newReference
       referenceSpectrum = reference && decodeSpectrum(reference.spectrum)
+      appliedReference = selectAppliedReference()
       repeatLineSearch()
     },
     getReference: () => reference,
@@ -184,7 +197,7 @@ export function createRecorder({
       const hasLine = lineSearchStatus === 'found'
       return createSparkline({
         average: integrator.getAverage(),
-        reference: referenceSpectrum,
+        reference: selectAppliedReference(),
         coveredRange,
         hasLine,
       })

@@ -27,12 +27,19 @@ const gridEntries = {
   binCount: v.pipe(countSchema, v.minValue(1)),
 }
 
+const passbandSchema = v.object({
+  minMHz: finiteNumberSchema,
+  maxMHz: finiteNumberSchema,
+  frameCount: finiteNumberSchema,
+})
+
 const storedSpectrumSchema = v.array(
   v.pipe(
     v.object({
       ...gridEntries,
       frameCount: positiveNumberSchema,
       isBlended: v.optional(v.boolean(), false),
+      passbands: v.optional(v.array(passbandSchema)),
       powerDb: base64Schema,
     }),
     v.check(

@@ -1,5 +1,6 @@
 import { getEnclosingRange } from './grid.js'
 import { decodeFloatLevels, decodeQuantizedLevels } from './levelCodec.js'
+import { isReferenceApplicable } from './passbands.js'
 import { createWaterfall } from './signalHistory.js'
 import { decodeSpectrum } from './storedSpectra.js'
 
@@ -16,11 +17,13 @@ function decodeWaterfall({ rows, ...layout }) {
 /** The SignalSource of stored `spectra`. Each part is decoded when it is first read. */
 export function createStoredSource(spectra) {
   const { reference, waterfall, powerSeries } = spectra
+  const isReferenced = isReferenceApplicable(reference, spectra.average)
   const decoded = {}
   return {
     getSpectrum: (view) =>
       view === 'live' ? null : (decoded[view] ??= decodeSpectrum(spectra[view])),
-    getReference: () => (decoded.reference ??= reference && decodeSpectrum(reference.spectrum)),
+    getReference: () =>
+      isReferenced ? (decoded.reference ??= decodeSpectrum(reference.spectrum)) : null,
     getIntegrationSeconds: () => spectra.integrationSeconds,
     getCoveredRange: () => getEnclosingRange(spectra.peakHold),
     getWaterfall: (extent) =>

@@ -11,6 +11,7 @@ import {
   encodeQuantizedLevels,
 } from './levelCodec.js'
 import { limitResolution } from './limitResolution.js'
+import { copyPassbands } from './passbands.js'
 import { createRowFromLevels } from './timeGrid.js'
 
 const BINS_PER_STEP = 4096
@@ -30,7 +31,13 @@ export function runAllSteps(steps) {
 function copySegments(integrations, computeSegment) {
   return integrations.map((integration) => {
     const { binCount, frameCount, isBlended } = integration
-    return { binCount, frameCount, isBlended, ...computeSegment(integration) }
+    return {
+      binCount,
+      frameCount,
+      isBlended,
+      passbands: copyPassbands(integration),
+      ...computeSegment(integration),
+    }
   })
 }
 
@@ -116,6 +123,7 @@ function decodePowers(text, factor) {
 export function restoreIntegrations({ average, peakHold, integrationSeconds }) {
   const integrations = average.map(({ powerDb, ...segment }, index) => ({
     ...segment,
+    passbands: copyPassbands(segment),
     powerSums: decodePowers(powerDb, segment.frameCount),
     peakPowers: decodePowers(peakHold[index].powerDb, 1),
   }))

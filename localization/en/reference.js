@@ -14,7 +14,8 @@ export default {
   inUse: { title: 'Reference in use', action: 'Remove' },
   retuned: {
     title: 'The receiver has been retuned',
-    message: 'This reference was captured at another tuning. Capture a new one.',
+    message:
+      'A reference is subtracted only while nearly all of the session is at its tuning. Keep to that tuning, or start a new session.',
   },
   earlier: {
     title: 'An earlier reference fits this tuning',

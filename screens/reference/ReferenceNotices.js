@@ -20,14 +20,15 @@ export function ReferenceNotices() {
   const { t } = useTranslation('reference')
   const timeMs = useCurrentTime(MS_PER_MINUTE)
   const reference = useRecordingStore((state) => state.reference)
+  const isApplied = useRecordingStore((state) => Boolean(state.source?.getReference()))
   const receiverGrid = useRecordingStore(useShallow((state) => state.getReceiverGrid()))
   const applyReference = useRecordingStore((state) => state.applyReference)
   const removeReference = useRecordingStore((state) => state.removeReference)
   const references = useLibraryStore((state) => state.references)
 
-  const isFitting =
-    reference !== null && (!receiverGrid || isSameGrid(reference.grid, receiverGrid))
-  const earlierReference = isFitting ? null : findReferenceOnGrid(references, receiverGrid)
+  const isOnGrid = reference !== null && (!receiverGrid || isSameGrid(reference.grid, receiverGrid))
+  const isFitting = isOnGrid && isApplied
+  const earlierReference = isOnGrid ? null : findReferenceOnGrid(references, receiverGrid)
   return (
     <>
       {reference && (

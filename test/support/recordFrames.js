@@ -1,5 +1,7 @@
 import { createSession } from '../../domain/journal/sessionSchema.js'
+import { createFrameMonitor } from '../../domain/spectrum/frameMonitor.js'
 import { createRecorder } from '../../domain/spectrum/recorder.js'
+import { createReferenceCapture } from '../../domain/spectrum/referenceCapture.js'
 import { runAllSteps } from '../../domain/spectrum/storedSpectra.js'
 
 export const START_MS = Date.parse('2026-07-01T12:00:00.000Z')
@@ -13,12 +15,11 @@ const SESSION_FIELDS = {
   maxMHz: 1440,
 }
 
-/** A recorder with its own clock. `fields` change the session, and `spectra` is what it continues. */
-export function startRecorder(fields, { spectra, startMs = START_MS } = {}) {
+/** A recorder with its own clock. `fields` change the session, and `spectra` and `candidates` are what it continues. */
+export function startRecorder(fields, { spectra, candidates = [], startMs = START_MS } = {}) {
   const session = createSession({ ...SESSION_FIELDS, ...fields }, startMs)
-  const recorder = createRecorder({ session, spectra })
+  const recorder = createRecorder({ session, spectra, candidates })
   let timeMs = startMs
-  let candidates = []
 
   /** Adds each frame `intervalMs` after the previous one. */
   function addFrames(frames, intervalMs = 1000) {
@@ -43,6 +44,13 @@ export function recordFrames(frames, fields) {
   const recorder = startRecorder(fields)
   recorder.addFrames(frames)
   return recorder
+}
+
+export function captureReference(frames, span = SESSION_FIELDS) {
+  const monitor = createFrameMonitor(span)
+  const capture = createReferenceCapture()
+  for (const frame of frames) capture.addMeasurement(monitor.measureFrame(frame, 0))
+  return capture.createReference(0)
 }
 
 export const repeatFrame = (frame, count) => new Array(count).fill(frame)

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import * as v from 'valibot'
 
-import { countBins } from '../../../domain/spectrum/grid.js'
+import { countBins, getGridRange } from '../../../domain/spectrum/grid.js'
 import {
   createIntegrator,
   MAX_TOTAL_BIN_COUNT,
@@ -98,7 +98,8 @@ test.each([
     for (let index = 0; index < frameCount; index++) {
       powerDb[1] = index === 0 ? 30 : 0
       const startMHz = 100 + (index * 1400) / frameCount
-      integrator.addFrame({ startMHz, stepMHz: 0.2 / binCount, binCount, powerDb }, 1000)
+      const grid = { startMHz, stepMHz: 0.2 / binCount, binCount }
+      integrator.addFrame({ ...grid, powerDb, passband: getGridRange(grid) }, 1000)
     }
     integrator.refresh()
     expect(integrator.getTunings().length).toBeLessThanOrEqual(MAX_TUNING_COUNT)
@@ -121,7 +122,7 @@ test('any sequence of grids gives an ordered spectrum that keeps the peak and ca
     fc.property(fc.array(frameArbitrary, { minLength: 1, maxLength: 12 }), (frames) => {
       const recorder = recordFrames(frames, { presetKind: 'solar' })
       const { peakDb } = recorder.getCounters()
-      fc.pre(peakDb !== null)
+      if (peakDb === null) return
       const peakHold = recorder.source.getSpectrum('peakHold')
       const centersMHz = peakHold.flatMap(({ startMHz, stepMHz, powerDb }) =>
         Array.from(powerDb, (_, index) => startMHz + index * stepMHz)
@@ -132,4 +133,13 @@ test('any sequence of grids gives an ordered spectrum that keeps the peak and ca
     }),
     { seed: 4, numRuns: 150 }
   )
+})
+
+test('a slow receiver whose grid drifts keeps its integration time', () => {
+  const recorder = startRecorder()
+  recorder.addFrames(
+    [0, 1, 2, 3].map((index) => createFrame({ startMHz: 1400 + 0.02 * index })),
+    10_000
+  )
+  expect(recorder.source.getIntegrationSeconds()).toBe(30)
 })

@@ -1,8 +1,6 @@
 import { buildFrame, createRandom, evaluateGaussian } from '../../../dev/receiver/signalModel.js'
-import { createFrameMonitor } from '../../../domain/spectrum/frameMonitor.js'
-import { createReferenceCapture } from '../../../domain/spectrum/referenceCapture.js'
 import { createFrame } from '../../fixtures/frames.js'
-import { recordFrames, startRecorder } from '../../support/recordFrames.js'
+import { captureReference, recordFrames, startRecorder } from '../../support/recordFrames.js'
 
 const LINE_MHZ = 1420.45
 const BIN_COUNT = 512
@@ -104,12 +102,18 @@ test('finish withdraws a candidate that the last frames averaged away', () => {
   expect(findIntegratedCandidate(recorder)).toBeUndefined()
 })
 
-function captureReference(frames) {
-  const monitor = createFrameMonitor({ minMHz: 1400, maxMHz: 1440 })
-  const capture = createReferenceCapture()
-  for (const frame of frames) capture.addMeasurement(monitor.measureFrame(frame, 0))
-  return capture.createReference(0)
-}
+test('a candidate outlives a resume whose few frames cannot confirm it', () => {
+  const frames = [1420.2, 1420.8].flatMap((centerMHz) =>
+    createTunedFrames(centerMHz, { lineDb: 0.5 })
+  )
+  const first = recordFrames(frames)
+  const resumed = startRecorder(
+    {},
+    { spectra: first.getSpectra(), candidates: first.getCandidates(), startMs: first.getTime() }
+  )
+  resumed.addFrames(createTunedFrames(1420.8, { frameCount: 1 }))
+  expectLine(resumed)
+})
 
 test('a bump that the reference also has is not a line', () => {
   const recorder = startRecorder()

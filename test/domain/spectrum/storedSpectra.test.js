@@ -54,6 +54,12 @@ describe('a spectrum of 65,536 bins over 40 MHz', () => {
     expect(countBins([below, above])).toBeGreaterThan(16_300)
   })
 
+  test('stays open to the line search after a resume', () => {
+    const resumed = startRecorder({}, { spectra })
+    resumed.addFrames([frame])
+    expect(resumed.getSpectra().average.filter(({ isBlended }) => isBlended)).toEqual([])
+  })
+
   test('keeps a one-bin spike in the peak hold', () => {
     expect(getLevelAt(createStoredSource(spectra).getSpectrum('peakHold'), 1410)).toBe(-60)
   })
