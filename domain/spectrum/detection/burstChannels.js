@@ -1,6 +1,7 @@
 // Reduces frames of any grid, rate and hop order to one level for each channel and time step.
 
-import { getEnclosingRange } from '../grid.js'
+import { getEnclosingRange, getGridRange } from '../grid.js'
+import { isSamePassband } from '../passbands.js'
 import { isMasked } from './masks.js'
 
 const MAX_CHANNEL_COUNT = 192
@@ -92,9 +93,15 @@ export function createChannelAverager(initialMasks) {
     return { layout, levelsDb: computeChannelLevels(hops, layout, masks), startMs, endMs }
   }
 
+  // A receiver that drifts, or rounds startMHz differently each time, never repeats a grid exactly.
+  function isNearFirstHop(frame) {
+    const [firstHop] = hopsByGrid.values()
+    return firstHop !== undefined && isSamePassband(getGridRange(firstHop), getGridRange(frame))
+  }
+
   function addFrame(frame, timeMs) {
     const gridKey = `${frame.startMHz} ${frame.stepMHz} ${frame.binCount}`
-    const durationMs = hopsByGrid.has(gridKey) ? MIN_STEP_MS : MAX_STEP_MS
+    const durationMs = hopsByGrid.has(gridKey) || isNearFirstHop(frame) ? MIN_STEP_MS : MAX_STEP_MS
     const completedStep = timeMs - startMs >= durationMs ? flush(timeMs) : null
     if (hopsByGrid.size === 0) startMs = timeMs
     if (!hopsByGrid.has(gridKey)) hopsByGrid.set(gridKey, createHop(frame, layout))

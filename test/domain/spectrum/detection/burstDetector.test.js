@@ -39,6 +39,12 @@ describe('a burst', () => {
     expect(burst.strengthDb).toBeCloseTo(8, 0)
   })
 
+  test('is found when startMHz never repeats exactly', () => {
+    const timedFrames = [...generateSweeps({ getExcessDb: createBurst() })]
+    timedFrames.forEach(({ frame }, index) => (frame.startMHz += index * 1e-6))
+    expectIntervals(selectBursts(collectChanges(timedFrames)), [[186, 214]])
+  })
+
   test('is reported as a start, updates and an end', () => {
     const types = detectChanges({ getExcessDb: createBurst() }).map(({ type }) => type)
     expect(types.join(' ')).toMatch(/^start( update)+ end$/)
