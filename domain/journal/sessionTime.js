@@ -48,10 +48,13 @@ export function completeSession(session, timeMs) {
   }
 }
 
-/** The interval in the background, if it is long enough to ask the observer about, or else null. */
-export function findAbsence(fromMs, toMs) {
+/**
+ * The interval in the background, if it is long enough to ask the observer about, or else null.
+ * It extends an unanswered `pendingAbsence`, whose question has blocked the screen since.
+ */
+export function findAbsence({ pendingAbsence }, fromMs, toMs) {
   if (toMs - fromMs <= MAX_UNQUESTIONED_ABSENCE_MS) return null
-  return { fromUT: toIsoString(fromMs), toUT: toIsoString(toMs) }
+  return { fromUT: pendingAbsence?.fromUT ?? toIsoString(fromMs), toUT: toIsoString(toMs) }
 }
 
 /** Turns `pendingAbsence`, which has been counted as active time, into a pause. */

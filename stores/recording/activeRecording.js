@@ -98,7 +98,7 @@ export function createActiveRecording(context, sessionId, spectra) {
       checkpoints.saveAll(timeMs)
       return
     }
-    const pendingAbsence = findAbsence(backgroundedMs ?? timeMs, timeMs)
+    const pendingAbsence = findAbsence(getSession(), backgroundedMs ?? timeMs, timeMs)
     if (pendingAbsence && getSession().status === 'recording') {
       checkpoints.saveAll(timeMs, { pendingAbsence })
     }

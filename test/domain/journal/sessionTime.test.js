@@ -46,5 +46,5 @@ test.each([
   [1800, false],
   [1801, true],
 ])('findAbsence for %d s in the background is %s', (seconds, isExpected) => {
-  expect(findAbsence(START_MS, START_MS + seconds * 1000) !== null).toBe(isExpected)
+  expect(findAbsence({}, START_MS, START_MS + seconds * 1000) !== null).toBe(isExpected)
 })

@@ -158,6 +158,14 @@ describe('backgrounding', () => {
     }
   )
 
+  test('twice without an answer asks about both hours', async () => {
+    const { app } = await startNight()
+    await spendInBackground(app, HOUR_MS)
+    await spendInBackground(app, HOUR_MS)
+    app.getRecording().resolveAbsence('pause')
+    expect(app.getRecording().getActiveSeconds()).toBe(10)
+  })
+
   test('asks again after a kill', async () => {
     const { app } = await startNight()
     await spendInBackground(app, HOUR_MS)
