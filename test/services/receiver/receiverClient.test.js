@@ -169,9 +169,9 @@ describe('retries', () => {
     expect(getStatus()).toBe('waiting')
   })
 
-  test('no sequence of events sends a message or leaks a socket or timer', () => {
+  test('no sequence of events sends a message or leaks a socket or timer', async () => {
     const actions = fc.constantFrom('accept', 'refuse', 'frame', 'malformed', 'connect', 'advance')
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(fc.tuple(actions, fc.nat(6000)), { size: 'medium' }), (steps) => {
         const { client, sockets, getActiveSockets } = connectClient()
         for (const [action, value] of steps) {
