@@ -1,13 +1,16 @@
 import { useEffect, useState } from 'react'
 
+import { useSessionWithoutNotes } from './useSessionFields.js'
 import { useJournalStore } from './useStores.js'
 
 /**
  * Opens a session. Returns `{ entry, isLoading }`, where `entry` is `{ session, events,
- * candidates }`, or undefined while it loads and if it cannot be read.
+ * candidates }`, or undefined while it loads and if it cannot be read. `session` has no notes.
  */
 export function useSessionEntry(sessionId) {
-  const entry = useJournalStore((state) => state.entries[sessionId])
+  const session = useSessionWithoutNotes(sessionId)
+  const events = useJournalStore((state) => state.entries[sessionId]?.events)
+  const candidates = useJournalStore((state) => state.entries[sessionId]?.candidates)
   const openSession = useJournalStore((state) => state.openSession)
   const [settledSessionId, setSettledSessionId] = useState(null)
 
@@ -15,5 +18,8 @@ export function useSessionEntry(sessionId) {
     openSession(sessionId).then(() => setSettledSessionId(sessionId))
   }, [openSession, sessionId])
 
-  return { entry, isLoading: !entry && settledSessionId !== sessionId }
+  return {
+    entry: session && { session, events, candidates },
+    isLoading: !session && settledSessionId !== sessionId,
+  }
 }

@@ -8,10 +8,9 @@ import { FadeInView } from '../../components/FadeInView.js'
 import { Screen } from '../../components/Screen.js'
 import { SkyNowCard } from '../../components/sky/SkyNowCard.js'
 import { formatDate, formatTime, MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
-import { isInProgress } from '../../domain/journal/summary.js'
 import { useCurrentTime } from '../../hooks/useCurrentTime.js'
 import { useIsLandscape } from '../../hooks/useIsLandscape.js'
-import { useJournalStore } from '../../hooks/useStores.js'
+import { useSessionInProgress } from '../../hooks/useSessionInProgress.js'
 import { HeaderArtwork } from './HeaderArtwork.js'
 import { HomeTiles } from './HomeTiles.js'
 import { RecentSessions } from './RecentSessions.js'
@@ -39,7 +38,7 @@ function HomeHeader() {
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation('home')
-  const summaryInProgress = useJournalStore((state) => state.summaries.find(isInProgress))
+  const sessionInProgress = useSessionInProgress()
 
   return (
     <Screen tab="Home">
@@ -49,9 +48,9 @@ export function HomeScreen({ navigation }) {
             <>
               <HomeHeader />
               <HomeTiles />
-              {summaryInProgress ? (
+              {sessionInProgress ? (
                 <SessionInProgressCard
-                  summary={summaryInProgress}
+                  session={sessionInProgress}
                   onPress={() => navigation.navigate('Live')}
                 />
               ) : (

@@ -9,7 +9,7 @@ import { formatNumber } from '../../domain/journal/formatNumber.js'
 import { formatDayAndMonth, formatTime, MS_PER_HOUR } from '../../domain/journal/formatTime.js'
 import { computeHomeStatistics } from '../../domain/journal/statistics.js'
 import { useCurrentTime } from '../../hooks/useCurrentTime.js'
-import { useJournalStore } from '../../hooks/useStores.js'
+import { useFocusedSummaries } from '../../hooks/useFocusedStore.js'
 
 function LastLineReadout({ line }) {
   const { t } = useTranslation('home')
@@ -53,7 +53,7 @@ function LastLineReadout({ line }) {
 
 export function HomeTiles() {
   const { t } = useTranslation('home')
-  const summaries = useJournalStore((state) => state.summaries)
+  const summaries = useFocusedSummaries()
   const timeMs = useCurrentTime(MS_PER_HOUR)
   const { streakDays, loggedHours, lastLine } = useMemo(
     () => computeHomeStatistics(summaries, timeMs),

@@ -6,15 +6,15 @@ import { EmptyState } from '../../components/EmptyState.js'
 import { Row } from '../../components/Row.js'
 import { Section } from '../../components/Section.js'
 import { SessionRow } from '../../components/session/SessionRow.js'
+import { useFocusedSummaries } from '../../hooks/useFocusedStore.js'
 import { useOpenSession } from '../../hooks/useOpenSession.js'
-import { useJournalStore } from '../../hooks/useStores.js'
 
 const RECENT_SESSION_COUNT = 5
 
 export function RecentSessions() {
   const { t } = useTranslation('home')
   const navigation = useNavigation()
-  const summaries = useJournalStore((state) => state.summaries)
+  const summaries = useFocusedSummaries()
   const openSession = useOpenSession()
 
   return (

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card.js'
 import { Row } from '../../components/Row.js'
 import { ElapsedTime } from '../../components/session/ElapsedTime.js'
 
-export function SessionInProgressCard({ summary: { targetName, status }, onPress }) {
+export function SessionInProgressCard({ session: { targetName, status }, onPress }) {
   const { t } = useTranslation('home')
   return (
     <Card tone={status === 'paused' ? 'amber' : 'accent'}>

@@ -10,7 +10,7 @@ import { useSessionPointing } from '../../components/sky/useSessionPointing.js'
 import { VisibilityCard } from '../../components/sky/VisibilityCard.js'
 import { formatTimeWithSeconds } from '../../domain/journal/formatTime.js'
 import { useCurrentTime } from '../../hooks/useCurrentTime.js'
-import { useLiveSession } from './useLiveSession.js'
+import { useLiveSession } from '../../hooks/useSessionFields.js'
 
 function UniversalTime() {
   const { t } = useTranslation('live')

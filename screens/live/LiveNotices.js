@@ -4,8 +4,8 @@ import { View } from 'react-native'
 import { AppText } from '../../components/AppText.js'
 import { Icon } from '../../components/Icon.js'
 import { useSessionPointing } from '../../components/sky/useSessionPointing.js'
+import { useLiveSession } from '../../hooks/useSessionFields.js'
 import { useRecordingStore } from '../../hooks/useStores.js'
-import { useLiveSession } from './useLiveSession.js'
 
 function NoticeLine({ icon, children }) {
   return (

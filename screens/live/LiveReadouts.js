@@ -4,9 +4,10 @@ import { useWindowDimensions, View } from 'react-native'
 import { Readout } from '../../components/Readout.js'
 import { formatNumber } from '../../domain/journal/formatNumber.js'
 import { isBurstSession } from '../../domain/spectrum/burstEvents.js'
+import { useFocusedRecordingStore } from '../../hooks/useFocusedStore.js'
 import { useIsNarrow } from '../../hooks/useIsNarrow.js'
-import { useJournalStore, useRecordingStore } from '../../hooks/useStores.js'
-import { useLiveSession } from './useLiveSession.js'
+import { useLiveSession } from '../../hooks/useSessionFields.js'
+import { useJournalStore } from '../../hooks/useStores.js'
 
 const MIN_WIDTH_WITH_BURST_COUNT = 800
 // Keeps a caption's line, so that the plot does not move when the first frame arrives.
@@ -14,7 +15,7 @@ const BLANK_CAPTION = '\u00a0'
 
 /** Selecting the formatted text skips the render of a frame that changes no displayed digit. */
 function useReadoutText(readoutName, decimalCount) {
-  return useRecordingStore(({ readouts }) =>
+  return useFocusedRecordingStore(({ readouts }) =>
     readouts[readoutName] === null ? null : formatNumber(readouts[readoutName], decimalCount)
   )
 }

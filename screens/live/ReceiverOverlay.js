@@ -12,8 +12,8 @@ import { useCurrentTime } from '../../hooks/useCurrentTime.js'
 import { useHasSignal } from '../../hooks/useHasSignal.js'
 import { useIsLandscape } from '../../hooks/useIsLandscape.js'
 import { useIsNarrow } from '../../hooks/useIsNarrow.js'
+import { useLiveSession } from '../../hooks/useSessionFields.js'
 import { useRecordingStore, useSettingsStore, useStores } from '../../hooks/useStores.js'
-import { useLiveSession } from './useLiveSession.js'
 
 /** Returns `{ icon, title, message, shortMessage, action }` for a status other than 'receiving'. */
 function useReceiverProblem(sessionId, receiverStatus) {

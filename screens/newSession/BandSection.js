@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Chip, ChipGroup } from '../../components/Chip.js'
@@ -12,14 +12,15 @@ import { parseSpan } from '../../domain/journal/span.js'
 import { useBands } from '../../hooks/useBands.js'
 import { SpanIndicator } from './SpanIndicator.js'
 
-export function BandSection({ draft, onChange }) {
+/** `onChange` receives a function from the draft to the changed draft. */
+export const BandSection = memo(function BandSection({ selectedBand, spanTexts, onChange }) {
   const { t } = useTranslation('newSession')
   const bands = useBands()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
-  const { span } = parseSpan(draft.spanTexts)
+  const { span } = parseSpan(spanTexts)
 
   function handleBandSaved(band) {
-    onChange(selectBand(draft, band))
+    onChange((draft) => selectBand(draft, band))
     setIsSheetVisible(false)
   }
 
@@ -30,36 +31,36 @@ export function BandSection({ draft, onChange }) {
           <Chip
             key={band.id}
             label={band.name}
-            isSelected={band.id === draft.band?.id}
-            onPress={() => onChange(selectBand(draft, band))}
+            isSelected={band.id === selectedBand?.id}
+            onPress={() => onChange((draft) => selectBand(draft, band))}
           />
         ))}
         <Chip
           label={t('band.custom')}
-          isSelected={draft.band === null}
-          onPress={() => onChange(typeSpan(draft, draft.spanTexts))}
+          isSelected={selectedBand === null}
+          onPress={() => onChange((draft) => typeSpan(draft, spanTexts))}
         />
       </ChipGroup>
       <SpanFields
-        texts={draft.spanTexts}
-        onChange={(texts) => onChange(typeSpan(draft, texts))}
+        texts={spanTexts}
+        onChange={(texts) => onChange((draft) => typeSpan(draft, texts))}
         isRequiredShown
       />
-      {draft.band && isBelowAnalyzerRange(draft.band) && (
+      {selectedBand && isBelowAnalyzerRange(selectedBand) && (
         <Notice tone="amber" message={t('band.belowRange')} />
       )}
       <SpanIndicator span={span} />
-      {span && !draft.band && (
+      {span && !selectedBand && (
         <ChipGroup>
           <Chip icon="add" label={t('saveBand.open')} onPress={() => setIsSheetVisible(true)} />
         </ChipGroup>
       )}
       <SaveBandSheet
         isVisible={isSheetVisible}
-        initialSpanTexts={draft.spanTexts}
+        initialSpanTexts={spanTexts}
         onSaved={handleBandSaved}
         onClose={() => setIsSheetVisible(false)}
       />
     </Section>
   )
-}
+})

@@ -1,12 +1,11 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ListCard } from '../../components/Card.js'
 import { RowTile } from '../../components/Row.js'
 import { Section } from '../../components/Section.js'
 import { SwitchRow } from '../../components/SwitchRow.js'
-import { useSessionEntry } from '../../hooks/useSessionEntry.js'
-import { useStores } from '../../hooks/useStores.js'
+import { useJournalStore, useStores } from '../../hooks/useStores.js'
 
 const PREVIEW_LENGTH = 120
 
@@ -15,7 +14,13 @@ export function EquipmentSection({ notes, onChange }) {
   const { t } = useTranslation('newSession')
   const { journalStore } = useStores()
   const [previousSessionId] = useState(() => journalStore.getState().summaries[0]?.id)
-  const previousNotes = useSessionEntry(previousSessionId).entry?.session.equipmentNotes ?? ''
+  const previousNotes = useJournalStore(
+    (state) => state.entries[previousSessionId]?.session.equipmentNotes ?? ''
+  )
+  useEffect(() => {
+    journalStore.getState().openSession(previousSessionId)
+  }, [journalStore, previousSessionId])
+
   const preview = previousNotes.trim().replace(/\s+/g, ' ')
   if (preview === '') return null
 

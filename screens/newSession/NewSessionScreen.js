@@ -14,10 +14,10 @@ import {
   findIncompletePart,
   selectTarget,
 } from '../../domain/journal/sessionDraft.js'
-import { isInProgress } from '../../domain/journal/summary.js'
 import { useBands } from '../../hooks/useBands.js'
+import { useSessionInProgress } from '../../hooks/useSessionInProgress.js'
 import { useSingleFlight } from '../../hooks/useSingleFlight.js'
-import { useJournalStore, useSettingsStore, useStores } from '../../hooks/useStores.js'
+import { useSettingsStore, useStores } from '../../hooks/useStores.js'
 import { BandSection } from './BandSection.js'
 import { EquipmentSection } from './EquipmentSection.js'
 import { PointingSection } from './PointingSection.js'
@@ -44,7 +44,7 @@ export function NewSessionScreen({ navigation, route }) {
   const { t } = useTranslation('newSession')
   const { deviceStore, recordingStore } = useStores()
   const { site, receiverUrl } = useSettingsStore((state) => state.settings)
-  const summaryInProgress = useJournalStore((state) => state.summaries.find(isInProgress))
+  const sessionInProgress = useSessionInProgress()
   const [draft, setDraft] = useInitialDraft(route.params?.targetId)
   const [isReceiverOn, setIsReceiverOn] = useState(true)
   const [equipmentNotes, setEquipmentNotes] = useState('')
@@ -73,17 +73,17 @@ export function NewSessionScreen({ navigation, route }) {
           )}
           <Button
             label={t('start')}
-            isDisabled={incompletePart !== null || summaryInProgress !== undefined}
+            isDisabled={incompletePart !== null || sessionInProgress !== undefined}
             onPress={startSession}
           />
         </>
       }
     >
-      {summaryInProgress && !isStarting && (
+      {sessionInProgress && !isStarting && (
         <Notice
           tone="amber"
           title={t('inProgress.title')}
-          message={t('inProgress.message', { targetName: summaryInProgress.targetName })}
+          message={t('inProgress.message', { targetName: sessionInProgress.targetName })}
           actionLabel={t('inProgress.action')}
           onAction={() => navigation.replace('Live')}
         />
@@ -97,9 +97,13 @@ export function NewSessionScreen({ navigation, route }) {
         }
         second={
           <>
-            <BandSection draft={draft} onChange={setDraft} />
+            <BandSection
+              selectedBand={draft.band}
+              spanTexts={draft.spanTexts}
+              onChange={setDraft}
+            />
             <ReceiverSection
-              draft={draft}
+              spanTexts={draft.spanTexts}
               onChange={setDraft}
               isOn={isReceiverOn}
               onToggle={setIsReceiverOn}

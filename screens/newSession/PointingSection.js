@@ -1,3 +1,4 @@
+import { memo, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Chip, ChipGroup } from '../../components/Chip.js'
@@ -34,33 +35,57 @@ function SaveTargetChip({ draft, position, onChange }) {
   )
 }
 
+const PlanePointPicker = memo(function PlanePointPicker({ pointing, onChange }) {
+  return (
+    <GalacticPlanePicker
+      selectedPosition={pointing}
+      onSelect={(point) => onChange((draft) => selectPlanePoint(draft, point))}
+    />
+  )
+})
+
+const PointingFields = memo(function PointingFields({ pointingKind, texts, onChange }) {
+  const { t } = useTranslation('newSession')
+  return (
+    <>
+      <SegmentedControl
+        options={POINTING_KINDS.map((kind) => ({ value: kind, label: t(`pointing.${kind}`) }))}
+        value={pointingKind}
+        onChange={(kind) => onChange((draft) => ({ ...draft, pointingKind: kind }))}
+      />
+      <CoordinateFields
+        key={pointingKind}
+        kind={pointingKind}
+        texts={texts}
+        onChange={(nextTexts) => onChange((draft) => typeCoordinates(draft, nextTexts))}
+      />
+    </>
+  )
+})
+
+/** `onChange` is the draft's state setter. The memoized parts skip a keystroke in another section. */
 export function PointingSection({ draft, onChange }) {
   const { t } = useTranslation('newSession')
-  const isDrift = draft.pointingKind === 'horizontal'
-  const pointing = parseDraftPointing(draft)
+  const { pointingKind, equatorialTexts, horizontalTexts, filledPosition } = draft
+  const isDrift = pointingKind === 'horizontal'
+  const pointing = useMemo(
+    () => parseDraftPointing({ pointingKind, equatorialTexts, horizontalTexts, filledPosition }),
+    [pointingKind, equatorialTexts, horizontalTexts, filledPosition]
+  )
 
   return (
     <Section title={t('pointing.title')}>
-      <SegmentedControl
-        options={POINTING_KINDS.map((kind) => ({ value: kind, label: t(`pointing.${kind}`) }))}
-        value={draft.pointingKind}
-        onChange={(pointingKind) => onChange({ ...draft, pointingKind })}
-      />
-      <CoordinateFields
-        key={draft.pointingKind}
-        kind={draft.pointingKind}
-        texts={isDrift ? draft.horizontalTexts : draft.equatorialTexts}
-        onChange={(texts) => onChange(typeCoordinates(draft, texts))}
+      <PointingFields
+        pointingKind={pointingKind}
+        texts={isDrift ? horizontalTexts : equatorialTexts}
+        onChange={onChange}
       />
       {isDrift ? (
         <DriftSummary drift={pointing} />
       ) : (
         <>
           {draft.presetKind === 'hydrogen' && (
-            <GalacticPlanePicker
-              selectedPosition={pointing}
-              onSelect={(point) => onChange(selectPlanePoint(draft, point))}
-            />
+            <PlanePointPicker pointing={pointing} onChange={onChange} />
           )}
           <PointingSummary subject={draft.body ?? pointing} />
           <SaveTargetChip draft={draft} position={pointing} onChange={onChange} />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ListCard } from '../../components/Card.js'
@@ -18,9 +19,9 @@ import { formatReceiverAddress } from '../../domain/receiver/address.js'
 import { useReceiverCheck } from '../../hooks/useReceiverCheck.js'
 import { useSettingsStore } from '../../hooks/useStores.js'
 
-function OutsideSpanNotice({ draft, onChange, stream }) {
+function OutsideSpanNotice({ spanTexts, onChange, stream }) {
   const { t } = useTranslation('newSession')
-  const { span } = parseSpan(draft.spanTexts)
+  const { span } = parseSpan(spanTexts)
   if (!span || areSpansOverlapping(span, stream)) return null
   const fittedSpan = fitSpanToRange(stream)
   return (
@@ -28,12 +29,14 @@ function OutsideSpanNotice({ draft, onChange, stream }) {
       tone="amber"
       message={t('receiver.outsideSpan')}
       actionLabel={fittedSpan && t('receiver.useRange')}
-      onAction={() => onChange(typeSpan(draft, formatSpanTexts(fittedSpan)))}
+      onAction={() => onChange((draft) => typeSpan(draft, formatSpanTexts(fittedSpan)))}
     />
   )
 }
 
-export function ReceiverSection({ draft, onChange, isOn, onToggle }) {
+/** `onChange` receives a function from the draft to the changed draft. */
+export const ReceiverSection = memo(function ReceiverSection(props) {
+  const { spanTexts, onChange, isOn, onToggle } = props
   const { t } = useTranslation('newSession')
   const navigation = useNavigation()
   const receiverUrl = useSettingsStore((state) => state.settings.receiverUrl)
@@ -63,7 +66,9 @@ export function ReceiverSection({ draft, onChange, isOn, onToggle }) {
           />
         )}
       </ListCard>
-      {isReceiving && <OutsideSpanNotice draft={draft} onChange={onChange} stream={stream} />}
+      {isReceiving && (
+        <OutsideSpanNotice spanTexts={spanTexts} onChange={onChange} stream={stream} />
+      )}
     </Section>
   )
-}
+})

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useShallow } from 'zustand/react/shallow'
 
 import { Columns } from '../../components/Columns.js'
 import { ConfirmSheet } from '../../components/ConfirmSheet.js'
@@ -19,6 +20,18 @@ import { StoredSignalCard } from '../signal/StoredSignalCard.js'
 import { CompareFooter } from '../solar/CompareFooter.js'
 import { FindingsSection } from './FindingsSection.js'
 import { MetadataCard } from './MetadataCard.js'
+
+/** The header's part of a summary, which a keystroke in a note leaves unchanged. */
+function useHeaderSummary(sessionId) {
+  return useJournalStore(
+    useShallow(({ summaries }) => {
+      const summary = summaries.find(({ id }) => id === sessionId)
+      if (!summary) return undefined
+      const { targetName, startUT, endUT } = summary
+      return { targetName, startUT, endUT }
+    })
+  )
+}
 
 function SessionContent({ entry, children }) {
   const { t } = useTranslation('sessionDetail')
@@ -46,7 +59,7 @@ function SessionContent({ entry, children }) {
 export function SessionDetailScreen({ navigation, route }) {
   const { t } = useTranslation('sessionDetail')
   const { sessionId } = route.params
-  const summary = useJournalStore((state) => state.summaries.find(({ id }) => id === sessionId))
+  const summary = useHeaderSummary(sessionId)
   const deleteSession = useJournalStore((state) => state.deleteSession)
   const { entry, isLoading } = useSessionEntry(sessionId)
   const isLandscape = useIsLandscape()

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,6 +11,7 @@ import { isBurstSession } from '../../domain/spectrum/burstEvents.js'
 import { sortCandidates } from '../../domain/spectrum/display/candidateOrder.js'
 import { getLineViewport } from '../../domain/spectrum/display/viewport.js'
 import { useHasSignal } from '../../hooks/useHasSignal.js'
+import { useLiveSession } from '../../hooks/useSessionFields.js'
 import { useJournalStore, useRecordingStore } from '../../hooks/useStores.js'
 import { CandidateStrip } from './CandidateStrip.js'
 import { LivePowerPlot, LiveSpectrumPlot } from './LivePlots.js'
@@ -38,10 +40,11 @@ function LineSearchNote({ session }) {
   )
 }
 
-function Instrument({ entry, isLandscape, cursorMHz, onCursorChange, onOpenNotes, overlay }) {
-  const { session, events } = entry
+function Instrument({ session, isLandscape, cursorMHz, onCursorChange, onOpenNotes, overlay }) {
   const { t } = useTranslation('plots')
-  const candidates = useMemo(() => sortCandidates(entry.candidates), [entry.candidates])
+  const storedCandidates = useJournalStore((state) => state.entries[session.id]?.candidates)
+  const candidates = useMemo(() => sortCandidates(storedCandidates), [storedCandidates])
+  const isFocused = useIsFocused()
   const hasSignal = useHasSignal()
   const [view, setView] = useState('live')
   const [size, onLayout] = useLayoutSize()
@@ -52,6 +55,8 @@ function Instrument({ entry, isLandscape, cursorMHz, onCursorChange, onOpenNotes
   const isShort = size !== null && size.height < MIN_REGULAR_HEIGHT
   const isCompact = isLandscape || (isShort && hasCandidates)
   const banner = hasSignal ? overlay : null
+  // A trace is not drawn under another screen. Empty axes stay, since no frame redraws them.
+  const isPlotDrawn = isFocused || !hasSignal
 
   function showCandidate({ method, observedMHz, likelyInterference }) {
     // An integrated line shows only in the average, and a past hit only in the peak hold.
@@ -65,6 +70,26 @@ function Instrument({ entry, isLandscape, cursorMHz, onCursorChange, onOpenNotes
     setView(nextView)
     // Mark Event would otherwise record the frequency of a cursor that is not visible.
     if (nextView === 'power') onCursorChange(null)
+  }
+
+  function renderPlot(plotSize) {
+    if (!isPlotDrawn) return null
+    if (view === 'power') {
+      return <LivePowerPlot size={plotSize} session={session} banner={banner} />
+    }
+    return (
+      <LiveSpectrumPlot
+        size={plotSize}
+        session={session}
+        candidates={candidates}
+        view={view}
+        viewportControl={viewportControl}
+        smoothing={smoothing}
+        cursorMHz={cursorMHz}
+        onCursorChange={onCursorChange}
+        banner={banner}
+      />
+    )
   }
 
   const viewSwitch = (
@@ -87,26 +112,7 @@ function Instrument({ entry, isLandscape, cursorMHz, onCursorChange, onOpenNotes
     <View className={`flex-1 ${isLandscape ? 'gap-1.5' : 'gap-2.5'}`} onLayout={onLayout}>
       {!isLandscape && viewSwitch}
       <View className="flex-1">
-        <PlotFrame style={FILL_STYLE}>
-          {(plotSize) =>
-            view === 'power' ? (
-              <LivePowerPlot size={plotSize} session={session} events={events} banner={banner} />
-            ) : (
-              <LiveSpectrumPlot
-                size={plotSize}
-                session={session}
-                events={events}
-                candidates={candidates}
-                view={view}
-                viewportControl={viewportControl}
-                smoothing={smoothing}
-                cursorMHz={cursorMHz}
-                onCursorChange={onCursorChange}
-                banner={banner}
-              />
-            )
-          }
-        </PlotFrame>
+        <PlotFrame style={FILL_STYLE}>{renderPlot}</PlotFrame>
         {!hasSignal && overlay ? (
           <View className="absolute inset-0 items-center justify-center pb-6 pl-10">
             <View className="w-full max-w-[340px] px-2">{overlay}</View>
@@ -136,6 +142,6 @@ function Instrument({ entry, isLandscape, cursorMHz, onCursorChange, onOpenNotes
  * state, is centred over empty axes, and sits at the bottom of the plot once there is a trace.
  */
 export function LiveInstrument({ sessionId, ...instrumentProps }) {
-  const entry = useJournalStore((state) => state.entries[sessionId])
-  return entry ? <Instrument key={sessionId} entry={entry} {...instrumentProps} /> : null
+  const session = useLiveSession(sessionId)
+  return session ? <Instrument key={sessionId} session={session} {...instrumentProps} /> : null
 }

@@ -9,7 +9,7 @@ import { formatFrequencyRange } from '../../domain/journal/formatNumber.js'
 import { MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
 import { isBurstSession } from '../../domain/spectrum/burstEvents.js'
 import { useCurrentTime } from '../../hooks/useCurrentTime.js'
-import { useLibraryStore, useRecordingStore } from '../../hooks/useStores.js'
+import { useJournalStore, useLibraryStore, useRecordingStore } from '../../hooks/useStores.js'
 import { FrequencyCursorBar, TimeCursorBar } from './CursorBars.js'
 import { formatIntegrationTime } from './formatSignal.js'
 import { PowerPanel } from './PowerPanel.js'
@@ -26,6 +26,8 @@ const MAX_SWEEP_MS = 30_000
 const LINE_WATERFALL_FRACTION = 0.4
 const BURST_WATERFALL_FRACTION = 0.64
 const SMALL_COVERAGE_FRACTION = 0.3
+
+const useEvents = ({ id }) => useJournalStore((state) => state.entries[id]?.events)
 
 function isRecent(waterfallView, currentTimeMs) {
   if (!waterfallView) return false
@@ -63,6 +65,7 @@ export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...p
   const revision = useRecordingStore((state) => state.revision)
   const timeMs = useRecordingStore((state) => state.lastFrameMs ?? 0)
   const currentTimeMs = useCurrentTime(CLOCK_INTERVAL_MS)
+  const events = useEvents(session)
   const masks = useLibraryStore((state) => state.masks)
 
   const isAverage = view === 'average'
@@ -94,6 +97,7 @@ export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...p
     <>
       <SpectrumPanel
         {...panelProps}
+        events={events}
         masks={masks}
         view={view}
         spectrumView={spectrumView}
@@ -132,7 +136,8 @@ export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...p
   )
 }
 
-export function LivePowerPlot({ size, session, events, banner }) {
+export function LivePowerPlot({ size, session, banner }) {
+  const events = useEvents(session)
   const series = useRecordingStore((state) => state.source?.getPowerSeries() ?? null)
   const [cursorMs, setCursorMs] = useState(null)
   return (

@@ -4,7 +4,7 @@ import { MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
 import { getLsrCorrectionAt, getSessionLsrCorrection } from '../../domain/sky/sessionSky.js'
 import { useCurrentTime } from '../../hooks/useCurrentTime.js'
 
-// A checkpoint replaces the session record every 2 s. The ephemeris depends only on these fields.
+// The ephemeris depends only on these fields.
 function useSessionSky({ raDeg, decDeg, drift, site, startUT, endUT, pauses }) {
   return useMemo(
     () => ({ raDeg, decDeg, drift, site, startUT, endUT, pauses }),
