@@ -8,6 +8,7 @@ import { useIsLandscape } from '../hooks/useIsLandscape.js'
 import { AppText } from './AppText.js'
 import { FormScrollView } from './FormScrollView.js'
 import { IconButton } from './IconButton.js'
+import { useSheetPresence } from './SheetPresence.js'
 
 const MAX_WIDTH = 560
 const WRAPPER_STYLE = {
@@ -29,6 +30,7 @@ function SheetSurface({ title, onClose, isDismissable, footer, children }) {
   const insets = useSafeAreaInsets()
   const isKeyboardVisible = useIsKeyboardVisible()
   const isLandscape = useIsLandscape()
+  useSheetPresence()
   return (
     <View
       className="shrink rounded-t-sheet border-x border-t border-hairline bg-card pt-2"

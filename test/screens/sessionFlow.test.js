@@ -143,6 +143,15 @@ describe('Live', () => {
     expect(screen.getByText(/^Rose 04:\d\d, sets 15:\d\d UT/)).toBeOnTheScreen()
   })
 
+  test('an open sheet hides the screen behind it from screen readers', async () => {
+    await renderApp()
+    await startOrionSession()
+
+    await press('Notes')
+
+    expect(screen.queryByRole('button', { name: 'Mark Event' })).toBeNull()
+  })
+
   test('Stop alone does not end the session', async () => {
     const { stores } = await renderApp()
     await startOrionSession()
@@ -180,10 +189,10 @@ describe('Live', () => {
 
     await app.relaunch(3_600_000)
     await press('Return to Hydrogen Survey')
+    expect(screen.getByLabelText('Paused 00:00')).toBeOnTheScreen()
     await press('Notes')
 
     expect(screen.getByLabelText('Observation notes')).toHaveDisplayValue('Feed loose')
-    expect(screen.getByLabelText('Paused 00:00')).toBeOnTheScreen()
   })
 })
 
