@@ -31,7 +31,8 @@ export default {
   },
   waiting: {
     title: 'Waiting for receiver…',
-    message: 'No spectrum from {{address}}.\nYour session is still being logged.',
+    message:
+      'No spectrum from {{address}}. Check the Wi-Fi and Feedhorn’s local network access. Your session is still being logged.',
     lastFrame: 'Last frame {{age}} ago',
     action: 'Reconnect',
   },
