@@ -12,14 +12,16 @@ export function useSessionEntry(sessionId) {
   const events = useJournalStore((state) => state.entries[sessionId]?.events)
   const candidates = useJournalStore((state) => state.entries[sessionId]?.candidates)
   const openSession = useJournalStore((state) => state.openSession)
-  const [settledSessionId, setSettledSessionId] = useState(null)
+  const [unreadableSessionId, setUnreadableSessionId] = useState(null)
 
   useEffect(() => {
-    openSession(sessionId).then(() => setSettledSessionId(sessionId))
+    openSession(sessionId).then((entry) => {
+      if (!entry) setUnreadableSessionId(sessionId)
+    })
   }, [openSession, sessionId])
 
   return {
     entry: session && { session, events, candidates },
-    isLoading: !session && settledSessionId !== sessionId,
+    isLoading: !session && unreadableSessionId !== sessionId,
   }
 }

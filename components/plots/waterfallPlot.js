@@ -67,12 +67,24 @@ function drawBurstMarks(painter, { area, yScale, bursts, t }) {
   const { amber, scrim, primary } = painter.colors
   const right = area.x + area.width
   const bottom = area.y + area.height
-  const tags = bursts.flatMap(({ ut, endUT }) => {
-    const startY = yScale(Date.parse(ut))
-    const endY = yScale(Date.parse(endUT))
-    if (endY > bottom || startY < area.y) return []
-    const bar = { x: right - BURST_BAR_WIDTH, y: endY, height: Math.max(2, startY - endY) }
-    drawRectangle(painter, { ...bar, width: BURST_BAR_WIDTH, color: amber })
+  const bars = bursts
+    .map(({ ut, endUT }) => ({
+      ut,
+      startY: yScale(Date.parse(ut)),
+      endY: yScale(Date.parse(endUT)),
+    }))
+    .filter(({ startY, endY }) => endY <= bottom && startY >= area.y)
+
+  // One path, because a stormy session has hundreds of bursts.
+  function buildBars(builder) {
+    for (const { startY, endY } of bars) {
+      const height = Math.max(2, startY - endY)
+      builder.addRect({ x: right - BURST_BAR_WIDTH, y: endY, width: BURST_BAR_WIDTH, height })
+    }
+  }
+  drawPath(painter, buildBars, { color: amber })
+
+  const tags = bars.map(({ ut, startY }) => {
     const start = clampValue(startY - TAG_HEIGHT / 2, area.y + 4, bottom - TAG_HEIGHT - 4)
     return { start, end: start + TAG_HEIGHT, ut }
   })

@@ -20,18 +20,22 @@ function LiveSession({ sessionId, status }) {
   const { t } = useTranslation('live')
   const { recordingStore } = useStores()
   const isLandscape = useIsLandscape()
-  const [cursorMHz, setCursorMHz] = useState(null)
   const [markedEventId, setMarkedEventId] = useState(null)
   const [openSheetName, setOpenSheetName] = useState(null)
+  // Only Mark Event reads the cursor here, so a drag does not render the whole screen.
+  const cursorMHzRef = useRef(null)
   const isMarkingRef = useRef(false)
   const openNotes = useCallback(() => setOpenSheetName('notes'), [])
+  const rememberCursor = useCallback((cursorMHz) => {
+    cursorMHzRef.current = cursorMHz
+  }, [])
   const closeSheet = () => setOpenSheetName(null)
   const { pause, resume, markEvent, stop } = recordingStore.getState()
 
   function markEventOnce() {
     if (isMarkingRef.current) return
     isMarkingRef.current = true
-    setMarkedEventId(markEvent(cursorMHz).id)
+    setMarkedEventId(markEvent(cursorMHzRef.current).id)
   }
 
   function closeEventSheet() {
@@ -64,8 +68,7 @@ function LiveSession({ sessionId, status }) {
           <LiveInstrument
             sessionId={sessionId}
             isLandscape={isLandscape}
-            cursorMHz={cursorMHz}
-            onCursorChange={setCursorMHz}
+            onCursorChange={rememberCursor}
             onOpenNotes={openNotes}
             overlay={<ReceiverOverlay sessionId={sessionId} />}
           />

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
@@ -71,7 +72,8 @@ function CandidateCard({ candidate, description, position, width, isCompact, onP
 }
 
 /** One card for each candidate, side by side. */
-export function CandidateStrip({ session, candidates, isCompact, onSelect }) {
+export const CandidateStrip = memo(function CandidateStrip(props) {
+  const { session, candidates, isCompact, onSelect } = props
   const { t } = useTranslation('plots')
   const describeCandidate = useCandidateDescription(session)
   const [size, onLayout] = useLayoutSize()
@@ -105,4 +107,4 @@ export function CandidateStrip({ session, candidates, isCompact, onSelect }) {
       </ScrollView>
     </View>
   )
-}
+})

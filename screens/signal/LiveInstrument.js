@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useMemo, useState } from 'react'
+import { memo, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -18,6 +18,7 @@ import { LivePowerPlot, LiveSpectrumPlot } from './LivePlots.js'
 import { LiveTools } from './LiveTools.js'
 import { PlotFrame } from './PlotFrame.js'
 import { useSmoothing } from './useSmoothing.js'
+import { useStableCallback } from './useStableCallback.js'
 import { useFrequencyViewport } from './useViewport.js'
 
 const VIEWS = ['live', 'average', 'peakHold', 'power']
@@ -40,13 +41,20 @@ function LineSearchNote({ session }) {
   )
 }
 
-function Instrument({ session, isLandscape, cursorMHz, onCursorChange, onOpenNotes, overlay }) {
+// Instrument renders for each move of a gesture, so its parts around the plot are memoized.
+const ViewSwitch = memo(function ViewSwitch({ view, onChange }) {
   const { t } = useTranslation('plots')
+  const options = VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))
+  return <SegmentedControl options={options} value={view} onChange={onChange} />
+})
+
+function Instrument({ session, isLandscape, onCursorChange, onOpenNotes, overlay }) {
   const storedCandidates = useJournalStore((state) => state.entries[session.id]?.candidates)
   const candidates = useMemo(() => sortCandidates(storedCandidates), [storedCandidates])
   const isFocused = useIsFocused()
   const hasSignal = useHasSignal()
   const [view, setView] = useState('live')
+  const [cursorMHz, setCursorMHz] = useState(null)
   const [size, onLayout] = useLayoutSize()
   const viewportControl = useFrequencyViewport(session)
   const smoothing = useSmoothing()
@@ -58,19 +66,24 @@ function Instrument({ session, isLandscape, cursorMHz, onCursorChange, onOpenNot
   // A trace is not drawn under another screen. Empty axes stay, since no frame redraws them.
   const isPlotDrawn = isFocused || !hasSignal
 
-  function showCandidate({ method, observedMHz, likelyInterference }) {
+  function moveCursor(frequencyMHz) {
+    setCursorMHz(frequencyMHz)
+    onCursorChange(frequencyMHz)
+  }
+
+  const showCandidate = useStableCallback(({ method, observedMHz, likelyInterference }) => {
     // An integrated line shows only in the average, and a past hit only in the peak hold.
     setView(method === 'integrated' ? 'average' : 'peakHold')
     viewportControl.showRange(getLineViewport(observedMHz))
     // A compact card has no Ignore button, so the cursor offers it.
-    if (likelyInterference && isCompact) onCursorChange(observedMHz)
-  }
+    if (likelyInterference && isCompact) moveCursor(observedMHz)
+  })
 
-  function selectView(nextView) {
+  const selectView = useStableCallback((nextView) => {
     setView(nextView)
     // Mark Event would otherwise record the frequency of a cursor that is not visible.
-    if (nextView === 'power') onCursorChange(null)
-  }
+    if (nextView === 'power') moveCursor(null)
+  })
 
   function renderPlot(plotSize) {
     if (!isPlotDrawn) return null
@@ -86,19 +99,13 @@ function Instrument({ session, isLandscape, cursorMHz, onCursorChange, onOpenNot
         viewportControl={viewportControl}
         smoothing={smoothing}
         cursorMHz={cursorMHz}
-        onCursorChange={onCursorChange}
+        onCursorChange={moveCursor}
         banner={banner}
       />
     )
   }
 
-  const viewSwitch = (
-    <SegmentedControl
-      options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
-      value={view}
-      onChange={selectView}
-    />
-  )
+  const viewSwitch = <ViewSwitch view={view} onChange={selectView} />
   const candidateStrip = hasCandidates && (
     <CandidateStrip
       session={session}
@@ -140,6 +147,7 @@ function Instrument({ session, isLandscape, cursorMHz, onCursorChange, onOpenNot
 /**
  * Everything on Live between the readouts and the session buttons. `overlay`, the receiver's
  * state, is centred over empty axes, and sits at the bottom of the plot once there is a trace.
+ * `onCursorChange` receives the cursor's frequency in MHz, or null.
  */
 export function LiveInstrument({ sessionId, ...instrumentProps }) {
   const session = useLiveSession(sessionId)

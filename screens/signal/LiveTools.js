@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
@@ -30,7 +30,8 @@ function ToolButton({ label, icon, isSelected = false, onPress }) {
 }
 
 /** Reference, Fit, Notes and the ignored frequencies: chips, or icons alone with `hasLabels` off. */
-export function LiveTools({ viewportControl, hasSignal, canFit, hasLabels, onOpenNotes }) {
+export const LiveTools = memo(function LiveTools(props) {
+  const { viewportControl, hasSignal, canFit, hasLabels, onOpenNotes } = props
   const { t } = useTranslation('plots')
   const [openSheet, setOpenSheet] = useState(null)
   const hasReference = useRecordingStore((state) => state.reference !== null)
@@ -86,4 +87,4 @@ export function LiveTools({ viewportControl, hasSignal, canFit, hasLabels, onOpe
       <MasksSheet isVisible={openSheet === 'masks'} onClose={closeSheet} />
     </View>
   )
-}
+})

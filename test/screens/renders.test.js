@@ -8,6 +8,7 @@ import { act } from '@testing-library/react-native'
 import { AppText } from '../../components/AppText.js'
 import { createFrame } from '../fixtures/frames.js'
 import { openLive } from '../support/openLive.js'
+import { dragPlot, tapPlot } from '../support/plotSteps.js'
 import { advanceTime, press, renderApp, typeText } from '../support/renderApp.js'
 import { fillOrionForm, stopSession } from '../support/sessionSteps.js'
 
@@ -70,6 +71,16 @@ describe('Live', () => {
     await press('Notes')
     const texts = [...HEADER_TEXTS, ...CONTROL_TEXTS, ...HOME_TEXTS]
     expect(await listRenderedTexts(texts, () => typeText('Observation notes', 'C'))).toEqual([])
+  })
+
+  test.each([
+    ['moving the cursor', () => tapPlot(/spectrum/, 0.5)],
+    ['panning', () => dragPlot(/spectrum/, 0.2)],
+  ])('%s renders neither the header nor the controls', async (gestureName, performGesture) => {
+    await openSteadyLive({ reduceMotion: true })
+    await press('Fit')
+    const texts = [...HEADER_TEXTS, ...CONTROL_TEXTS]
+    expect(await listRenderedTexts(texts, performGesture)).toEqual([])
   })
 
   test('the plot is drawn for each of 25 frames a second', async () => {
