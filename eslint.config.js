@@ -67,5 +67,17 @@ module.exports = defineConfig([
     ],
     languageOptions: { globals: globals.node },
   },
+  {
+    files: ['test/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ExpressionStatement > CallExpression[callee.object.name='fc']",
+          message: 'fc.assert returns a promise. Without await, a failing property passes.',
+        },
+      ],
+    },
+  },
   { files: ['test/**/*.js'], languageOptions: { globals: globals.jest } },
 ])

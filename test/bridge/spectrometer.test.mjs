@@ -49,11 +49,11 @@ test('the DC offset and centre spike leave no trace', () => {
   for (const value of power.subarray(1014, 1035)) assertClose(convertToDb(value / floor), 0, 0.6)
 })
 
-test('chunk boundaries, between I and Q included, do not change the spectra', () => {
+test('chunk boundaries, between I and Q included, do not change the spectra', async () => {
   const bytes = synthesizeTone({ offsetHz: 243_000, amplitude: 50, sampleCount: 3500 })
   const expectedSpectra = createSpectrometer(SETTINGS).addBytes(bytes)
   assert.equal(expectedSpectra.length, 3)
-  fc.assert(
+  await fc.assert(
     fc.property(fc.integer({ min: 1, max: 3000 }), (chunkLength) => {
       const spectrometer = createSpectrometer(SETTINGS)
       const spectra = []

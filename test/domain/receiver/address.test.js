@@ -46,9 +46,9 @@ test('formatReceiverAddress omits only the default scheme', () => {
   expect(formatReceiverAddress('wss://dish.test:443')).toBe('wss://dish.test:443')
 })
 
-test('an accepted address is a valid URL that survives formatting and parsing', () => {
+test('an accepted address is a valid URL that survives formatting and parsing', async () => {
   const fragments = fc.constantFrom('wss://', 'pi', '10', '.', ':', '/', ' ', '[', ']', '::', '-')
-  fc.assert(
+  await fc.assert(
     fc.property(fc.string({ unit: fragments, maxLength: 8 }), (text) => {
       const { url } = parseReceiverAddress(text)
       fc.pre(url !== undefined)
