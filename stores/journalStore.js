@@ -85,7 +85,6 @@ export function createJournalStore({ services, storage }) {
 
       updateSession,
       // No change rewrites the index, so a checkpoint is an ordinary update.
-      checkpointSession: updateSession,
 
       saveEvent: (sessionId, event) =>
         changeEntry(sessionId, 'events', (events) => {

@@ -1,6 +1,6 @@
 // Building blocks of the synthesized signals.
 
-export const FWHM_PER_SIGMA = 2 * Math.sqrt(2 * Math.LN2)
+const FWHM_PER_SIGMA = 2 * Math.sqrt(2 * Math.LN2)
 
 function hashInteger(value) {
   const mixed = Math.imul(value ^ (value >>> 16), 0x45d9f3b)

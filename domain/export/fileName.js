@@ -4,7 +4,7 @@ import { removeDiacritics } from '../journal/search.js'
 const MAX_SLUG_LENGTH = 40
 
 /** Reduces any text to ASCII letters, digits and hyphens. The result can be empty. */
-export function createSlug(text) {
+function createSlug(text) {
   return removeDiacritics(text)
     .replace(/[^A-Za-z0-9]+/g, '-')
     .slice(0, MAX_SLUG_LENGTH)

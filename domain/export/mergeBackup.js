@@ -6,7 +6,7 @@ import { isInProgress } from '../journal/summary.js'
 import { mergeComparisons } from '../solar/comparison.js'
 
 /** The union by id, with the later version of each record. Returns `localRecords` if unchanged. */
-export function mergeRecords(localRecords, backupRecords) {
+function mergeRecords(localRecords, backupRecords) {
   const recordsById = new Map(localRecords.map((record) => [record.id, record]))
   let isChanged = false
   for (const record of backupRecords) {

@@ -24,7 +24,7 @@ function findContinuationIndex(run, { startMHz, stepMHz, powerDb }) {
 }
 
 /** Joins consecutive segments that lie on one grid, such as the hops of a sweep. Gaps are NaN. */
-export function joinSegments(spectrum) {
+function joinSegments(spectrum) {
   const runs = []
   for (const segment of spectrum) {
     const { startMHz, stepMHz, powerDb } = segment

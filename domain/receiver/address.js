@@ -3,7 +3,7 @@
 
 import { removeInvisibleCharacters } from '../journal/parseDecimal.js'
 
-export const DEFAULT_RECEIVER_PORT = 8765
+const DEFAULT_RECEIVER_PORT = 8765
 
 const MAX_ADDRESS_LENGTH = 253
 const MAX_PORT = 65535

@@ -1,7 +1,7 @@
 import { parseDecimal } from '../journal/parseDecimal.js'
 
 // From below the Dead Sea shore to above the highest summit.
-export const HEIGHT_RANGE = { minM: -500, maxM: 9000 }
+const HEIGHT_RANGE = { minM: -500, maxM: 9000 }
 
 /** Parses a height in metres, with or without "m". An empty text is sea level. */
 export function parseHeight(text) {

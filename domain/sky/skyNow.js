@@ -7,7 +7,7 @@ const HOURS_AFTER = 12
 const SAMPLES_PER_HOUR = 4
 
 /** The target with the greatest altitude at `timeMs`, or null when there are no targets. */
-export function findHighestTarget(targets, site, timeMs) {
+function findHighestTarget(targets, site, timeMs) {
   const convertToHorizontal = createHorizontalConverter(site, new Date(timeMs))
   let highest = { target: null, altitudeDeg: -Infinity }
   for (const target of targets) {

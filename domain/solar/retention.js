@@ -1,8 +1,8 @@
 import { MS_PER_DAY } from '../journal/formatTime.js'
 import { getSessionInterval } from './intervals.js'
 
-export const FLUX_RETENTION_MS = 7 * MS_PER_DAY
-export const EVENT_RETENTION_MS = 30 * MS_PER_DAY
+const FLUX_RETENTION_MS = 7 * MS_PER_DAY
+const EVENT_RETENTION_MS = 30 * MS_PER_DAY
 
 /** Whether NOAA still serves flux for any part of `window`. */
 export function isFluxRetained(window, currentTimeMs) {

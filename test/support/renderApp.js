@@ -9,7 +9,7 @@ import { createFakeSolarSource } from '../fakes/fakeSolarSource.js'
 import { createFakeWebSocket } from '../fakes/fakeWebSocket.js'
 import { createMemoryFileSystem } from '../fakes/memoryFileSystem.js'
 
-export const DEFAULT_START_UT = '2026-07-01T12:00:00.000Z'
+const DEFAULT_START_UT = '2026-07-01T12:00:00.000Z'
 
 function createSubscribable() {
   const listeners = new Set()
