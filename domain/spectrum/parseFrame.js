@@ -4,6 +4,9 @@ export const MAX_BIN_COUNT = 131_072
 // Levels are clamped to this magnitude, so linear power neither overflows nor underflows.
 export const MAX_LEVEL_DB = 300
 
+// Far beyond any receiver, and small enough that arithmetic on frequencies cannot overflow.
+const MAX_FREQUENCY_MHZ = 1e12
+
 /** Clamps `powerDb` in place. Returns false if it holds anything but finite numbers. */
 function validateLevels(powerDb) {
   const maxDb = MAX_LEVEL_DB
@@ -38,9 +41,10 @@ export function parseFrame(text) {
   if (!Number.isFinite(stepMHz) || stepMHz <= 0) return { errorCode: 'invalidStep' }
   if (!Array.isArray(powerDb) || powerDb.length === 0) return { errorCode: 'invalidPower' }
   if (powerDb.length > MAX_BIN_COUNT) return { errorCode: 'tooManyBins' }
-  // A step that overflows the last bin's frequency, or vanishes when added, defines no grid.
+  // A step that leads beyond MAX_FREQUENCY_MHZ, or vanishes when added, defines no grid.
   const isGridRepresentable =
-    Number.isFinite(startMHz + stepMHz * powerDb.length) && startMHz + stepMHz / 4 > startMHz
+    Math.abs(startMHz) + stepMHz * powerDb.length <= MAX_FREQUENCY_MHZ &&
+    startMHz + stepMHz / 4 > startMHz
   if (!isGridRepresentable) return { errorCode: 'invalidStep' }
   if (!validateLevels(powerDb)) return { errorCode: 'invalidPower' }
 

@@ -6,7 +6,7 @@
 import { extent, mean } from 'd3-array'
 
 import { computeDotProduct, computePowers, fitLeastSquares } from '../detection/leastSquares.js'
-import { HYDROGEN_REST_MHZ } from '../lineTable.js'
+import { HYDROGEN_REST_MHZ, MIN_LINE_WIDTH_KHZ } from '../lineTable.js'
 import { computeMedian, computeRobustSigma } from '../statistics.js'
 
 const BLOCK_COUNT = 48
@@ -65,6 +65,10 @@ function fitBridge(blocks, firstIndex, endIndex) {
 }
 
 function findBridge(blocks, noiseSigmaDb) {
+  // A narrower band holds no line, and can make the parabola's fit singular.
+  const bandMHz = blocks[blocks.length - 1].offsetMHz - blocks[0].offsetMHz
+  if (bandMHz * 1000 < MIN_LINE_WIDTH_KHZ) return null
+
   // In a band too narrow to extend past the line, the outermost blocks are the flanks.
   const lineBlocks = blocks
     .slice(FLANK_BLOCK_COUNT, -FLANK_BLOCK_COUNT)
