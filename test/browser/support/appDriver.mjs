@@ -54,6 +54,7 @@ export async function createAppDriver(page) {
 
   return {
     page,
+    devToolsSession,
     errors,
     findControl,
     findField,

@@ -4,6 +4,7 @@ import { chromium } from 'playwright-core'
 
 import { createAppDriver, VIEWPORTS } from './appDriver.mjs'
 import { startPreviewServer } from './previewServer.mjs'
+import { addProductionStyles } from './productionStyles.mjs'
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome']
 
@@ -17,10 +18,13 @@ function findChromium() {
   return executablePath
 }
 
-/** Starts the dev server and Chromium. Resolves to `{ openApp, close }`. */
-export async function startPreview() {
+/**
+ * Starts the dev server and Chromium. `isProduction` bundles without the development checks of
+ * React and the libraries. Resolves to `{ openApp, close }`.
+ */
+export async function startPreview({ isProduction = false } = {}) {
   const executablePath = findChromium()
-  const server = await startPreviewServer()
+  const server = await startPreviewServer({ isProduction })
   const browser = await chromium.launch({
     executablePath,
     args: [
@@ -35,10 +39,10 @@ export async function startPreview() {
    * Opens a fresh install. `startUT` sets its clock, and `settings` replace the dev entry's own
    * (`{ receiverUrl: '' }` gives an app with no receiver).
    */
-  async function openApp({ startUT, settings } = {}) {
+  async function openApp({ startUT, settings, deviceScaleFactor = 2 } = {}) {
     const context = await browser.newContext({
       viewport: VIEWPORTS.phone.size,
-      deviceScaleFactor: 2,
+      deviceScaleFactor,
       hasTouch: true,
       isMobile: true,
     })
@@ -49,6 +53,7 @@ export async function startPreview() {
       },
       { startUT, settings, isAutomated: true }
     )
+    if (isProduction) await addProductionStyles(page)
     const app = await createAppDriver(page)
     try {
       await app.load(server.url)

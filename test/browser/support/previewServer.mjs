@@ -21,11 +21,12 @@ async function findFreePort() {
   return port
 }
 
-/** Runs `npm run dev` on a free loopback port. Resolves to `{ url, stop }`. */
-export async function startPreviewServer() {
+/** Runs `npm run dev` on a free loopback port. Resolves to `{ url, stop, getOutput }`. */
+export async function startPreviewServer({ isProduction }) {
   const port = await findFreePort()
   const url = `http://localhost:${port}`
-  const serverProcess = spawn(process.execPath, [DEV_SCRIPT_PATH, '--localhost', '--port', port], {
+  const expoArguments = ['--localhost', '--port', port, ...(isProduction ? ['--no-dev'] : [])]
+  const serverProcess = spawn(process.execPath, [DEV_SCRIPT_PATH, ...expoArguments], {
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: ['ignore', 'pipe', 'pipe'],
   })
