@@ -73,7 +73,8 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
-          selector: "ExpressionStatement > CallExpression[callee.object.name='fc']",
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
           message: 'fc.assert returns a promise. Without await, a failing property passes.',
         },
       ],

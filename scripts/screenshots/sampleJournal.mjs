@@ -3,9 +3,3 @@ export const SAMPLE_OPTIONS = { startUT: '2025-05-31T02:41:00Z' }
 
 export const loadSampleJournal = (app) => app.runInApp((preview) => preview.loadSampleJournal())
 export const loadLargeJournal = (app) => app.runInApp((preview) => preview.loadLargeJournal())
-
-/** `name` is 'hydrogen', 'solar', 'drift' or 'log'. */
-export async function openSampleSession(app, name, routeName = 'SessionDetail') {
-  await loadSampleJournal(app)
-  await app.navigate(routeName, { sessionId: `sample-${name}` })
-}
