@@ -10,10 +10,16 @@ export function useCurrentTime(intervalMs) {
 
   useEffect(() => {
     if (!isAppActive) return undefined
+    const getIntervalIndex = (epochMs) => Math.floor(epochMs / intervalMs)
     let timer
     function refreshTime() {
       const currentTimeMs = getCurrentTime()
-      setTimeMs(currentTimeMs)
+      // Otherwise every caller would render, and run its ephemeris, twice as it mounts.
+      setTimeMs((previousMs) =>
+        getIntervalIndex(previousMs) === getIntervalIndex(currentTimeMs)
+          ? previousMs
+          : currentTimeMs
+      )
       timer = setTimeout(refreshTime, intervalMs - (currentTimeMs % intervalMs))
     }
     refreshTime()

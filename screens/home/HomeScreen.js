@@ -36,10 +36,18 @@ function HomeHeader() {
   )
 }
 
-export function HomeScreen({ navigation }) {
+function SessionAction({ navigation }) {
   const { t } = useTranslation('home')
-  const sessionInProgress = useSessionInProgress()
+  const session = useSessionInProgress()
+  if (session) {
+    return <SessionInProgressCard session={session} onPress={() => navigation.navigate('Live')} />
+  }
+  return (
+    <Button icon="add" label={t('newSession')} onPress={() => navigation.navigate('NewSession')} />
+  )
+}
 
+export function HomeScreen({ navigation }) {
   return (
     <Screen tab="Home">
       <FadeInView>
@@ -48,18 +56,7 @@ export function HomeScreen({ navigation }) {
             <>
               <HomeHeader />
               <HomeTiles />
-              {sessionInProgress ? (
-                <SessionInProgressCard
-                  session={sessionInProgress}
-                  onPress={() => navigation.navigate('Live')}
-                />
-              ) : (
-                <Button
-                  icon="add"
-                  label={t('newSession')}
-                  onPress={() => navigation.navigate('NewSession')}
-                />
-              )}
+              <SessionAction navigation={navigation} />
               <SkyNowCard />
             </>
           }
