@@ -95,7 +95,8 @@ export function createActiveRecording(context, sessionId, spectra) {
     const timeMs = clock.getCurrentTime()
     if (!isAppActive) {
       backgroundedMs = timeMs
-      checkpoints.saveAll(timeMs)
+      // A paused session is saved already, and a new updatedAt would make it win over a backup.
+      if (getSession().status === 'recording') checkpoints.saveAll(timeMs)
       return
     }
     const pendingAbsence = findAbsence(getSession(), backgroundedMs ?? timeMs, timeMs)

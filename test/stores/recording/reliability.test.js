@@ -1,51 +1,19 @@
 import { createRandom } from '../../../dev/receiver/signalModel.js'
 import { computeHomeStatistics } from '../../../domain/journal/statistics.js'
-import { createStoredSource } from '../../../domain/spectrum/storedSource.js'
 import { createReceiverClient } from '../../../services/receiver/receiverClient.js'
 import { createFakeWebSocket } from '../../fakes/fakeWebSocket.js'
-import { createFrame, createSpikeFrame, getLevelAt } from '../../fixtures/frames.js'
+import { createFrame, createSpikeFrame } from '../../fixtures/frames.js'
 import { advanceTime, launchRecording, shiftClock } from '../../support/launchRecording.js'
-
-const MINUTE_MS = 60_000
-const HOUR_MS = 60 * MINUTE_MS
-const NOTE = 'Clear, light wind'
-
-const createSmallFrame = () =>
-  createFrame({ startMHz: 1419, binCount: 60, signals: [{ frequencyMHz: 1420.4 }] })
-
-/** Starts a session that has a typed note and 10 s of frames. */
-async function startNight(options) {
-  const app = await launchRecording(options)
-  const sessionId = await app.startSession()
-  app.getJournal().updateSession(sessionId, { weatherNotes: NOTE })
-  await app.streamFrames(createSmallFrame, 10_000)
-  return { app, sessionId }
-}
-
-/** Stops the session and reads it from the files after a relaunch. */
-async function stopAndReopen(app) {
-  const sessionId = await app.getRecording().stop()
-  const journal = (await app.relaunch()).getJournal()
-  const spectra = await journal.readSpectra(sessionId)
-  return { ...(await journal.openSession(sessionId)), spectra, summaries: journal.summaries }
-}
-
-const countGaps = (spectra) =>
-  createStoredSource(spectra).getPowerSeries().powerDb.filter(Number.isNaN).length
-
-/** Counters are written every 2 s, so that much can be missing and nothing may be added. */
-function expectWithinCheckpoint(activeSeconds, expectedSeconds) {
-  expect(activeSeconds).toBeGreaterThanOrEqual(expectedSeconds - 2)
-  expect(activeSeconds).toBeLessThanOrEqual(expectedSeconds)
-}
-
-async function spendInBackground(app, durationMs) {
-  app.services.appState.emit(false)
-  await advanceTime(0)
-  shiftClock(durationMs)
-  app.services.appState.emit(true)
-  await advanceTime(0)
-}
+import {
+  countGaps,
+  createSmallFrame,
+  expectWithinCheckpoint,
+  HOUR_MS,
+  MINUTE_MS,
+  NOTE,
+  startNight,
+  stopAndReopen,
+} from '../../support/nightSession.js'
 
 test('a 12-hour session keeps its memory and stored size flat', async () => {
   const { app, sessionId } = await startNight()
@@ -100,87 +68,6 @@ test('50 disconnects lose no time, leak no socket and count the carrier once', a
   const { session, candidates } = await stopAndReopen(app)
   expect(session).toMatchObject({ activeSeconds: 510, anomalyCount: 1, weatherNotes: NOTE })
   expect(candidates[0].hits).toBe(110)
-})
-
-describe('backgrounding', () => {
-  test('keeps the time running and leaves a gap', async () => {
-    const { app } = await startNight()
-    await spendInBackground(app, 10 * MINUTE_MS)
-    expect(app.getRecording().pendingAbsence).toBeNull()
-    await app.streamFrames(createSmallFrame, 10_000)
-    const { session, spectra } = await stopAndReopen(app)
-    expect(session).toMatchObject({ activeSeconds: 620, weatherNotes: NOTE })
-    expect(countGaps(spectra)).toBe(600)
-  })
-
-  test('reconnects at once when the app becomes active', async () => {
-    const { app } = await startNight()
-    app.webSocket.getLatestSocket().disconnect()
-    await spendInBackground(app, MINUTE_MS)
-    expect(app.webSocket.getActiveSockets()).toHaveLength(1)
-  })
-
-  test('saves everything, in case the system ends the app', async () => {
-    const { app } = await startNight()
-    app.sendFrame(createSpikeFrame(1410, -40))
-    app.services.appState.emit(false)
-    await advanceTime(0)
-    const { source } = (await app.relaunch(HOUR_MS)).getRecording()
-    expect(getLevelAt(source.getSpectrum('peakHold'), 1410)).toBe(-40)
-  })
-
-  test('checkpoints frames that arrive while no timer runs', async () => {
-    const { app } = await startNight()
-    app.services.appState.emit(false)
-    for (let index = 0; index < 60; index++) {
-      shiftClock(1000)
-      app.sendFrame(createSmallFrame())
-    }
-    await advanceTime(0)
-    const relaunchedApp = await app.relaunch()
-    expect(relaunchedApp.getEntry().session.activeSeconds).toBe(70)
-    expect(relaunchedApp.getRecording().source.getIntegrationSeconds()).toBe(69)
-  })
-
-  test.each([
-    ['observing', 3615, 0],
-    ['pause', 15, 1],
-  ])(
-    'for an hour asks, and the answer "%s" gives %d s',
-    async (answer, activeSeconds, pauseCount) => {
-      const { app } = await startNight()
-      await spendInBackground(app, HOUR_MS)
-      await advanceTime(5000)
-      app.getRecording().resolveAbsence(answer)
-      expect(app.getRecording().pendingAbsence).toBeNull()
-      const { session } = await stopAndReopen(app)
-      expect([session.activeSeconds, session.pauses.length]).toEqual([activeSeconds, pauseCount])
-    }
-  )
-
-  test('twice without an answer asks about both hours', async () => {
-    const { app } = await startNight()
-    await spendInBackground(app, HOUR_MS)
-    await spendInBackground(app, HOUR_MS)
-    app.getRecording().resolveAbsence('pause')
-    expect(app.getRecording().getActiveSeconds()).toBe(10)
-  })
-
-  test('asks again after a kill', async () => {
-    const { app } = await startNight()
-    await spendInBackground(app, HOUR_MS)
-    expect((await app.relaunch()).getRecording().pendingAbsence).toEqual({
-      fromUT: '2026-07-01T12:00:10.000Z',
-      toUT: '2026-07-01T13:00:10.000Z',
-    })
-  })
-
-  test('asks nothing about a paused session', async () => {
-    const { app } = await startNight()
-    await app.getRecording().pause()
-    await spendInBackground(app, HOUR_MS)
-    expect(app.getRecording().pendingAbsence).toBeNull()
-  })
 })
 
 describe('a kill', () => {
