@@ -17,7 +17,7 @@ import {
 import { useBands } from '../../hooks/useBands.js'
 import { useSessionInProgress } from '../../hooks/useSessionInProgress.js'
 import { useSingleFlight } from '../../hooks/useSingleFlight.js'
-import { useSettingsStore, useStores } from '../../hooks/useStores.js'
+import { useLibraryStore, useSettingsStore, useStores } from '../../hooks/useStores.js'
 import { BandSection } from './BandSection.js'
 import { EquipmentSection } from './EquipmentSection.js'
 import { PointingSection } from './PointingSection.js'
@@ -35,9 +35,13 @@ function useInitialDraft(targetId) {
   })
 }
 
-function hasTypedInput({ isNameTyped, filledPosition, equatorialTexts, horizontalTexts }) {
-  const typedTexts = filledPosition ? horizontalTexts : [...equatorialTexts, ...horizontalTexts]
-  return isNameTyped || typedTexts.some((text) => text !== '')
+/** Whether leaving would lose typed text. `savedTarget` is the draft's target, if it has one. */
+function hasTypedInput(draft, savedTarget) {
+  const { name, isNameTyped, filledPosition, equatorialTexts, horizontalTexts } = draft
+  const isPositionKept = Boolean(filledPosition || savedTarget)
+  const typedTexts = isPositionKept ? horizontalTexts : [...equatorialTexts, ...horizontalTexts]
+  const isNameUnsaved = isNameTyped && name.trim() !== savedTarget?.name
+  return isNameUnsaved || typedTexts.some((text) => text !== '')
 }
 
 export function NewSessionScreen({ navigation, route }) {
@@ -46,6 +50,9 @@ export function NewSessionScreen({ navigation, route }) {
   const { site, receiverUrl } = useSettingsStore((state) => state.settings)
   const sessionInProgress = useSessionInProgress()
   const [draft, setDraft] = useInitialDraft(route.params?.targetId)
+  const savedTarget = useLibraryStore((state) =>
+    state.targets.find(({ id }) => id === draft.targetId)
+  )
   const [isReceiverOn, setIsReceiverOn] = useState(true)
   const [equipmentNotes, setEquipmentNotes] = useState('')
   const isSavedRef = useRef(false)
@@ -112,7 +119,7 @@ export function NewSessionScreen({ navigation, route }) {
           </>
         }
       />
-      <DiscardChangesGuard hasChanges={hasTypedInput(draft)} isSavedRef={isSavedRef} />
+      <DiscardChangesGuard hasChanges={hasTypedInput(draft, savedTarget)} isSavedRef={isSavedRef} />
     </Screen>
   )
 }

@@ -46,6 +46,17 @@ describe('New Session', () => {
     expect(screen.getByLabelText('RA (J2000)')).toHaveDisplayValue('05:35:17')
   })
 
+  test('Back asks nothing once the typed name and coordinates are saved as a target', async () => {
+    await renderApp()
+    await fillOrionForm()
+    await typeText('Name', 'Orion')
+    await press('Save as target')
+
+    await press('Back')
+
+    expect(screen.getByText('Recent sessions')).toBeOnTheScreen()
+  })
+
   test('a typed target that is saved is linked to the session', async () => {
     const { stores } = await renderApp()
     await fillOrionForm()
