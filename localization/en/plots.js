@@ -85,6 +85,7 @@ export default {
     unreadable: 'The spectrum of this session could not be read. Its log and notes are safe.',
     touchHint: 'Touch to read a value, pinch to zoom.',
     timeHint: 'Touch a time in the waterfall to see its spectrum.',
+    gapHint: 'No frames at this time.',
     velocityVaries:
       'The velocity correction changed during this session. For velocities, touch a time in Waterfall.',
     referenced: 'Reference subtracted',

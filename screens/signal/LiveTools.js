@@ -34,7 +34,7 @@ export const LiveTools = memo(function LiveTools(props) {
   const { viewportControl, hasSignal, canFit, hasLabels, onOpenNotes } = props
   const { t } = useTranslation('plots')
   const [openSheet, setOpenSheet] = useState(null)
-  const hasReference = useRecordingStore((state) => state.reference !== null)
+  const hasReference = useRecordingStore((state) => Boolean(state.source?.getReference()))
   const coveredRange = useRecordingStore(useShallow((state) => state.source?.getCoveredRange()))
   const maskCount = useLibraryStore((state) => state.masks.length)
   const fitAction = canFit && coveredRange && getFitAction(viewportControl, coveredRange)

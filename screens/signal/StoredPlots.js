@@ -54,17 +54,19 @@ function ViewportActions({ viewportControl, coveredRange, lineViewport }) {
   )
 }
 
-/** The row of `waterfallView` at `timeMs` as `{ spectrumView, timeMs }`, or null without either. */
+/** The row of `waterfallView` at `timeMs` as `{ spectrumView, timeMs, isGap }`, or null. */
 function useSelectedRow(waterfallView, timeMs) {
   return useMemo(() => {
     if (!waterfallView || timeMs === null) return null
     const row = getRowSpectrum(waterfallView, timeMs)
-    return { spectrumView: createSpectrumView(row.spectrum), timeMs: row.timeMs }
+    const isGap = row.spectrum.every(({ powerDb }) => powerDb.every(Number.isNaN))
+    return { spectrumView: createSpectrumView(row.spectrum), timeMs: row.timeMs, isGap }
   }, [waterfallView, timeMs])
 }
 
 function getHint(t, { view, selectedRow, isVelocityHidden, isReferenced }) {
   if (view === 'waterfall' && !selectedRow) return t('stored.timeHint')
+  if (selectedRow?.isGap) return t('stored.gapHint')
   if (isVelocityHidden) return t('stored.velocityVaries')
   return t(isReferenced ? 'stored.referenced' : 'stored.touchHint')
 }

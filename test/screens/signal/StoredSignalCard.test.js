@@ -97,6 +97,14 @@ describe('a 6-hour drift scan', () => {
     expect(later.peakMHz - earlier.peakMHz).toBeCloseTo(0.15, 1)
   })
 
+  test('a touch on the gap says that it has no frames', async () => {
+    await openPlot(driftRecording, 'Waterfall')
+    await tapPlot(WATERFALL, 0.5, 0.4)
+    expect(screen.queryByText('No frames at this time.')).toBeNull()
+    await tapPlot(WATERFALL, 0.5, 1 / 6)
+    expect(screen.getByText('No frames at this time.')).toBeTruthy()
+  })
+
   test('Power has a right ascension scale and shows the gap', async () => {
     await openPlot(driftRecording, 'Power')
     expect(getPlotSummary(/^Power from/)).toMatch(/1 gap\. Right ascension from 20:05:\d\d to 02:0/)
