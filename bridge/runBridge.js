@@ -50,7 +50,7 @@ export async function runBridge(options) {
       status.countFrame(server.broadcastMessage(text))
     }
   } finally {
-    status.stop()
+    status.close()
     await server.close()
   }
   console.log(status.formatSummary())

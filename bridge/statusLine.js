@@ -81,7 +81,7 @@ export function startStatusLine({ sourceName, getClientCount }) {
       const skipped = `, ${formatCount(skippedLineCount, 'bad row')} skipped (first at ${firstLineProblem})`
       return `End of input: ${formatCount(frameCount, 'frame')}${skippedLineCount ? skipped : ''}.`
     },
-    stop() {
+    close() {
       clearInterval(timer)
       eraseStatus()
     },

@@ -8,7 +8,7 @@ export function createBrowserServices() {
   return {
     appState,
     fileSystem,
-    keepAwake: { activate() {}, deactivate() {} },
+    keepAwake: { acquireLock() {}, releaseLock() {} },
     links,
     localNetwork,
     location: createFakeLocation(),

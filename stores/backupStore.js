@@ -90,9 +90,9 @@ export function createBackupStore(stores) {
       deleteAllData: () =>
         runOperation('idle', 'deleting', async () => {
           // The journal is emptied first, which stops the recorder and every later write to it.
-          journalStore.getState().reset()
-          libraryStore.getState().reset()
-          settingsStore.getState().reset()
+          journalStore.getState().resetJournal()
+          libraryStore.getState().resetLibrary()
+          settingsStore.getState().resetSettings()
           storageStatusStore.getState().clearProblems()
           await storage.deleteAll()
           if (storageStatusStore.getState().failedWriteCount > 0)
@@ -101,7 +101,7 @@ export function createBackupStore(stores) {
         }),
 
       /** Cancels an export or a check, or closes a preview or an outcome. */
-      dismiss() {
+      dismissOperation() {
         const { phase } = get()
         if (['exporting', 'checking'].includes(phase)) isCancelled = true
         if (['preview', 'restored', 'deleted', 'failed'].includes(phase)) {

@@ -40,8 +40,8 @@ export function createStores(services) {
  * a journal directory cannot be read, and can then be called again.
  */
 export async function loadStores({ settingsStore, libraryStore, journalStore, recordingStore }) {
-  await settingsStore.getState().load()
-  await libraryStore.getState().load()
-  await journalStore.getState().load()
-  await recordingStore.getState().restore()
+  await settingsStore.getState().loadSettings()
+  await libraryStore.getState().loadLibrary()
+  await journalStore.getState().loadJournal()
+  await recordingStore.getState().restoreSession()
 }

@@ -62,7 +62,7 @@ export function createJournalStore({ services, storage }) {
       summaries: [],
       entries: {},
 
-      async load() {
+      async loadJournal() {
         set({ summaries: await storage.readSummaries() })
         const [current, ...superseded] = get().summaries.filter(isInProgress)
         // A session whose Stop could not be written is found in progress beside its successor.
@@ -71,7 +71,7 @@ export function createJournalStore({ services, storage }) {
         }
         if (current) await openSession(current.id)
         // Not awaited: the repaired index is needed only by the next launch.
-        storage.flush()
+        storage.flushWrites()
       },
 
       openSession,
@@ -115,7 +115,7 @@ export function createJournalStore({ services, storage }) {
         return deletion
       },
 
-      flush: () => storage.flush(),
+      flushWrites: () => storage.flushWrites(),
 
       /** Shows an entry that a restore has stored. It is opened only if it is, or must be, open. */
       showRestoredEntry(entry) {
@@ -124,7 +124,7 @@ export function createJournalStore({ services, storage }) {
       },
 
       /** Resets the state after the files were deleted. */
-      reset: () => set({ summaries: [], entries: {} }),
+      resetJournal: () => set({ summaries: [], entries: {} }),
     }
   })
 }

@@ -47,7 +47,7 @@ export function createLibraryStore({ services, storage, settingsStore }) {
     return {
       ...EMPTY_LIBRARY,
 
-      async load() {
+      async loadLibrary() {
         const library = {}
         for (const listName of LIBRARY_LIST_NAMES) {
           library[listName] = (await storage.readLibraryFile(listName)) ?? []
@@ -88,7 +88,7 @@ export function createLibraryStore({ services, storage, settingsStore }) {
       clearUnknownDefaultBands,
 
       /** Resets the state after the files were deleted. */
-      reset: () => set(EMPTY_LIBRARY),
+      resetLibrary: () => set(EMPTY_LIBRARY),
     }
   })
 }

@@ -49,7 +49,7 @@ export function createRecordingStore(context) {
       const { source, getReference } = recording.recorder
       const pendingAbsence = recording.getSession().pendingAbsence ?? null
       set({ ...IDLE_STATE, sessionId, source, reference: getReference(), pendingAbsence })
-      recording.start()
+      recording.startRecording()
     }
 
     function detachSession() {
@@ -89,7 +89,7 @@ export function createRecordingStore(context) {
     function followAppState({ isAppActive }, previous) {
       if (isAppActive === previous.isAppActive) return
       recording?.handleAppState(isAppActive)
-      if (!isAppActive) getJournal().flush()
+      if (!isAppActive) getJournal().flushWrites()
     }
 
     function updateSession(changes) {
@@ -101,7 +101,7 @@ export function createRecordingStore(context) {
       revision: 0,
 
       /** Call once the journal is loaded, before any other action. */
-      async restore() {
+      async restoreSession() {
         unsubscribers ??= [
           journalStore.subscribe(followJournal),
           deviceStore.subscribe(followAppState),
@@ -124,19 +124,19 @@ export function createRecordingStore(context) {
         return session.id
       },
 
-      async pause() {
-        if (recording?.getSession().status === 'recording') await recording.pause()
+      async pauseRecording() {
+        if (recording?.getSession().status === 'recording') await recording.pauseRecording()
       },
 
-      async resume() {
-        if (recording?.getSession().status === 'paused') await recording.resume()
+      async resumeRecording() {
+        if (recording?.getSession().status === 'paused') await recording.resumeRecording()
       },
 
       /** Resolves to the id of the completed session, once its files have been written. */
-      stop() {
+      stopRecording() {
         if (recording) {
           const { sessionId } = recording
-          lastStop = recording.complete().then(() => sessionId)
+          lastStop = recording.completeRecording().then(() => sessionId)
         }
         return lastStop
       },
@@ -172,19 +172,19 @@ export function createRecordingStore(context) {
         recording ? getActiveSeconds(recording.getSession(), services.clock.getCurrentTime()) : 0,
 
       enableReceiver: () => updateSession({ usesReceiver: true }),
-      reconnect: () => recording?.reconnect(),
+      reconnectReceiver: () => recording?.reconnectReceiver(),
 
-      beginReference: () => recording?.referenceFlow.begin(),
+      beginReference: () => recording?.referenceFlow.beginFlow(),
       startReferenceCapture: () => recording?.referenceFlow.startCapture(),
       finishReferenceCapture: () => recording?.referenceFlow.finishCapture(),
       cancelReferenceCapture: () => recording?.referenceFlow.cancelCapture(),
-      endReference: () => recording?.referenceFlow.end(),
+      endReference: () => recording?.referenceFlow.endFlow(),
       applyReference: (reference) => recording?.setReference(reference),
       removeReference: () => recording?.setReference(null),
       /** The grid that a reference captured now would have, or null before the first frame. */
       getReceiverGrid: () => recording?.recorder.getReceiverGrid() ?? null,
 
-      /** Releases the socket and timers. It writes nothing, so `restore` then acts as after a kill. */
+      /** Releases the socket and timers. It writes nothing, so `restoreSession` then acts as after a kill. */
       dispose() {
         unsubscribers?.forEach((unsubscribe) => unsubscribe())
         unsubscribers = null

@@ -66,7 +66,7 @@ export async function restoreBackup(stores, backup, reportProgress) {
     if (storageStatusStore.getState().failedWriteCount > 0) throw new BackupError('diskFull')
   }
 
-  await storage.flush()
+  await storage.flushWrites()
   checkWrites()
   await restoreLibrary(stores, backup)
   checkWrites()
@@ -75,6 +75,6 @@ export async function restoreBackup(stores, backup, reportProgress) {
     checkWrites()
     await reportProgress((index + 1) / backup.sessions.length)
   }
-  await storage.flush()
+  await storage.flushWrites()
   return sessionCounts
 }

@@ -6,7 +6,7 @@ export function createSettingsStore({ storage }) {
   return createStore((set, get) => ({
     settings: DEFAULT_SETTINGS,
 
-    async load() {
+    async loadSettings() {
       set({ settings: (await storage.readLibraryFile('settings')) ?? DEFAULT_SETTINGS })
     },
 
@@ -20,6 +20,6 @@ export function createSettingsStore({ storage }) {
     },
 
     /** Resets the state after the files were deleted. */
-    reset: () => set({ settings: DEFAULT_SETTINGS }),
+    resetSettings: () => set({ settings: DEFAULT_SETTINGS }),
   }))
 }

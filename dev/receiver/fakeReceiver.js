@@ -39,13 +39,13 @@ export function createFakeReceiver({ getCurrentTime, WebSocket, scenario = 'hydr
   }
 
   const server = {
-    accept(socket) {
+    acceptSocket(socket) {
       if (SCENARIOS[scenarioName].refusesConnections) return false
       openSockets.add(socket)
       if (openSockets.size === 1) restartScenario()
       return true
     },
-    remove(socket) {
+    removeSocket(socket) {
       openSockets.delete(socket)
       if (openSockets.size === 0) clearInterval(frameTimer)
     },

@@ -5,12 +5,12 @@ const CONNECT_DELAY_MS = 50
 
 /**
  * Returns the part of a WebSocket that ReceiverClient uses, without any network.
- * `server.accept(socket)` returns whether the connection opens; `server.remove(socket)` is called
+ * `server.acceptSocket(socket)` returns whether the connection opens; `server.removeSocket(socket)` is called
  * when it closes.
  */
 export function createInProcessSocket(server) {
   const connectTimer = setTimeout(() => {
-    if (!server.accept(socket)) {
+    if (!server.acceptSocket(socket)) {
       socket.close()
       return
     }
@@ -24,7 +24,7 @@ export function createInProcessSocket(server) {
       if (socket.readyState === CLOSED) return
       socket.readyState = CLOSED
       clearTimeout(connectTimer)
-      server.remove(socket)
+      server.removeSocket(socket)
       socket.onclose?.({})
     },
   }

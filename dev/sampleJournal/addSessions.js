@@ -33,7 +33,7 @@ export async function addSessions(journalStore, plans, { batchSize, onProgress }
       batch.map((plan) => storeRecording(journalStore.getState(), recordPlan(plan)))
     )
     closeEntries(journalStore, batch)
-    await journalStore.getState().flush()
+    await journalStore.getState().flushWrites()
   }
   return newPlans.length
 }

@@ -43,7 +43,7 @@ function recordSignal(startedSession, completedSession, signal) {
     recorder.addFrame(signal.generateFrame(timeMs), timeMs)
     if (index === EARLY_SEARCH_FRAME_INDEX) recorder.advanceTime(timeMs)
   }
-  recorder.finish(endMs)
+  recorder.finishRecording(endMs)
 
   const { candidates, burstChanges } = recorder.takeFindings()
   return {

@@ -46,7 +46,7 @@ export function createBurstCollector(session, masks) {
 
   return {
     addFrame: (frame, timeMs) => collectChanges(detector.addFrame(frame, timeMs)),
-    finish: (timeMs) => collectChanges(detector.finish(timeMs)),
+    finishBursts: (timeMs) => collectChanges(detector.finishBursts(timeMs)),
     setMasks: (newMasks) => detector.setMasks(newMasks),
     hasUrgentChange: () => hasUrgentChange,
     /** The latest `{ fields, isNew, isWithdrawn }` of each burst that changed since the last call. */

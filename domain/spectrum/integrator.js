@@ -16,7 +16,7 @@ import { mergeIntegrations } from './mergeIntegrations.js'
 export const MAX_TUNING_COUNT = 2048
 export const MAX_TOTAL_BIN_COUNT = 524_288
 
-// Merging more than this at every redraw would starve the analysis, so it waits for refresh().
+// Merging more than this at every redraw would starve the analysis, so it waits for refreshMerged().
 const MAX_EAGER_MERGE_BIN_COUNT = 16_384
 const MAX_EAGER_MERGE_TUNING_COUNT = 32
 
@@ -27,7 +27,7 @@ export function createIntegrator({ integrations = [], integrationSeconds = 0 } =
   let cache = {}
   let isCacheStale = false
 
-  function refresh() {
+  function refreshMerged() {
     if (isCacheStale) cache = {}
     isCacheStale = false
   }
@@ -51,7 +51,7 @@ export function createIntegrator({ integrations = [], integrationSeconds = 0 } =
     isCacheStale = true
     const isMergeCheap =
       totalBinCount <= MAX_EAGER_MERGE_BIN_COUNT && tunings.length <= MAX_EAGER_MERGE_TUNING_COUNT
-    if (tunings.length === 1 || isMergeCheap) refresh()
+    if (tunings.length === 1 || isMergeCheap) refreshMerged()
     return totalPower
   }
 
@@ -59,14 +59,14 @@ export function createIntegrator({ integrations = [], integrationSeconds = 0 } =
 
   return {
     addFrame,
-    refresh,
+    refreshMerged,
     getTunings: () => tunings,
     getIntegrationSeconds: () => integrationMs / 1000,
     getAverage: () => (cache.average ??= getMerged().map(computeAverageSegment)),
     getPeakHold: () => (cache.peakHold ??= getMerged().map(computePeakHoldSegment)),
     /** The merged integrations, including every frame added so far. */
     getCurrentMerged() {
-      refresh()
+      refreshMerged()
       return getMerged()
     },
   }

@@ -118,9 +118,9 @@ export function createRecorder({
     nextLineSearchMs = -Infinity
   }
 
-  function pause(timeMs) {
+  function pauseRecording(timeMs) {
     isRecording = false
-    bursts?.finish(timeMs)
+    bursts?.finishBursts(timeMs)
   }
 
   return {
@@ -136,14 +136,14 @@ export function createRecorder({
     advanceTime(timeMs) {
       followClock(timeMs)
       history.publishRows()
-      integrator.refresh()
+      integrator.refreshMerged()
       appliedReference = selectAppliedReference()
       if (timeMs >= nextLineSearchMs) refreshLineSearch(timeMs)
     },
 
     /** Later frames are displayed but not recorded. */
-    pause,
-    resume(timeMs) {
+    pauseRecording,
+    resumeRecording(timeMs) {
       isRecording = true
       monitor.endGap(timeMs)
     },
@@ -153,8 +153,8 @@ export function createRecorder({
     },
     /** Shows the time without frames before `timeMs` as a gap, however slow the receiver is. */
     endGap: monitor.endGap,
-    finish(timeMs) {
-      pause(timeMs)
+    finishRecording(timeMs) {
+      pauseRecording(timeMs)
       refreshLineSearch(timeMs)
     },
 

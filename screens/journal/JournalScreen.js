@@ -8,8 +8,8 @@ import { EmptyState } from '../../components/EmptyState.js'
 import { Screen } from '../../components/Screen.js'
 import { TabHeader } from '../../components/ScreenHeader.js'
 import { searchSummaries } from '../../domain/journal/search.js'
+import { useFocusedSummaries } from '../../hooks/useFocusedStore.js'
 import { useIsLandscape } from '../../hooks/useIsLandscape.js'
-import { useJournalStore } from '../../hooks/useStores.js'
 import { MonthList } from './MonthList.js'
 import { NoResults } from './NoResults.js'
 import { PresetFilter } from './PresetFilter.js'
@@ -40,7 +40,7 @@ function EmptyJournal({ onNewSession }) {
 
 export function JournalScreen({ navigation }) {
   const isLandscape = useIsLandscape()
-  const summaries = useJournalStore((state) => state.summaries)
+  const summaries = useFocusedSummaries()
   const [typedQuery, setTypedQuery] = useState('')
   const [presetKind, setPresetKind] = useState(null)
   // The list follows in a render that the next keystroke can interrupt.

@@ -30,7 +30,7 @@ function LiveSession({ sessionId, status }) {
     cursorMHzRef.current = cursorMHz
   }, [])
   const closeSheet = () => setOpenSheetName(null)
-  const { pause, resume, markEvent, stop } = recordingStore.getState()
+  const { pauseRecording, resumeRecording, markEvent, stopRecording } = recordingStore.getState()
 
   function markEventOnce() {
     if (isMarkingRef.current) return
@@ -47,8 +47,8 @@ function LiveSession({ sessionId, status }) {
     <LiveControls
       isPaused={status === 'paused'}
       isVertical={isLandscape}
-      onPause={pause}
-      onResume={resume}
+      onPause={pauseRecording}
+      onResume={resumeRecording}
       onMarkEvent={markEventOnce}
       onStop={() => setOpenSheetName('stop')}
     />
@@ -85,7 +85,7 @@ function LiveSession({ sessionId, status }) {
       <Sheet isVisible={openSheetName === 'notes'} title={t('notes')} onClose={closeSheet}>
         <NotesEditor sessionId={sessionId} />
       </Sheet>
-      <StopSheet isVisible={openSheetName === 'stop'} onStop={stop} onClose={closeSheet} />
+      <StopSheet isVisible={openSheetName === 'stop'} onStop={stopRecording} onClose={closeSheet} />
     </Screen>
   )
 }

@@ -23,9 +23,13 @@ function useReceiverProblem(sessionId, receiverStatus) {
   const receiverUrl = useSettingsStore((state) => state.settings.receiverUrl)
   const timeMs = useCurrentTime(1000)
   // Read on each tick of the clock, because these change with every frame.
-  const { lastFrameMs, frameRange, reconnect, enableReceiver } =
+  const { lastFrameMs, frameRange, reconnectReceiver, enableReceiver } =
     useStores().recordingStore.getState()
-  const reconnectAction = { label: t('waiting.action'), icon: 'refresh', onPress: reconnect }
+  const reconnectAction = {
+    label: t('waiting.action'),
+    icon: 'refresh',
+    onPress: reconnectReceiver,
+  }
 
   function connectReceiver() {
     enableReceiver()

@@ -39,7 +39,7 @@ export function SolarComparisonScreen({ route }) {
   const isCompleted = session?.status === 'completed'
   const hasComparison = isCompleted && Boolean(comparison)
   const isFetching = status === 'fetching'
-  const refresh = status === 'expired' ? null : () => refreshComparison(sessionId)
+  const handleRefresh = status === 'expired' ? null : () => refreshComparison(sessionId)
 
   const header = (
     <ScreenHeader
@@ -47,8 +47,8 @@ export function SolarComparisonScreen({ route }) {
       subtitle={isCompleted && formatWindow(t, getComparisonWindow(session))}
     >
       {hasComparison && isFetching && <FetchProgress sessionId={sessionId} className="mr-2 w-10" />}
-      {hasComparison && !isFetching && refresh && (
-        <IconButton icon="refresh" label={t('refresh')} onPress={refresh} />
+      {hasComparison && !isFetching && handleRefresh && (
+        <IconButton icon="refresh" label={t('refresh')} onPress={handleRefresh} />
       )}
     </ScreenHeader>
   )
@@ -59,11 +59,11 @@ export function SolarComparisonScreen({ route }) {
           journalEntry={journalEntry}
           comparison={comparison}
           isLandscape={isLandscape}
-          onRetry={refresh}
+          onRetry={handleRefresh}
         />
       )}
       {isCompleted && comparison === null && (
-        <ComparisonPlaceholder session={session} status={status} onRetry={refresh} />
+        <ComparisonPlaceholder session={session} status={status} onRetry={handleRefresh} />
       )}
       {session && !isCompleted && <EmptyState icon="sunny-outline" title={t('notCompleted')} />}
     </Screen>

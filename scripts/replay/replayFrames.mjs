@@ -64,7 +64,7 @@ export async function recordSession(timedFrames, fields, reference) {
     lastTimeMs = timeMs
   }
 
-  recorder.finish(lastTimeMs)
+  recorder.finishRecording(lastTimeMs)
   const { candidates, burstChanges } = recorder.takeFindings()
   return {
     session: {

@@ -1,6 +1,6 @@
 // Usage: npm run screenshots [-- [--quick] FILTER...]
 // Writes screenshots/<scene>.png for each scene whose name contains a FILTER. A file in scenes/
-// exports a list of `{ name, options, isScreen, run(app) }`. A scene with `isScreen` is also captured
+// exports a list of `{ name, options, isScreen, setUpScene(app) }`. A scene with `isScreen` is also captured
 // at 360×640, with large text, in landscape and in night vision, unless --quick is given.
 import { readdir } from 'node:fs/promises'
 import { fileURLToPath } from 'node:url'
@@ -53,7 +53,7 @@ async function captureVariants(app, name) {
 async function captureScene(preview, scene, hasVariants) {
   const app = await preview.openApp(scene.options)
   try {
-    await scene.run(app)
+    await scene.setUpScene(app)
     await saveScreenshot(app, scene.name)
     if (scene.isScreen && hasVariants) await captureVariants(app, scene.name)
   } catch (error) {

@@ -6,22 +6,22 @@ export const LONG_NAME = 'Cygnus X complex and the outer arm beyond it, second a
 
 /** Fills New Session for a hydrogen survey of the Aquila arm. */
 export async function fillHydrogenForm(app, name = 'Aquila arm') {
-  await app.press('New session')
-  await app.press('Hydrogen Survey')
-  await app.type('Name', name)
-  await app.type('RA (J2000)', '19:23:22')
-  await app.type('Dec (J2000)', '+15:06:30')
+  await app.pressControl('New session')
+  await app.pressControl('Hydrogen Survey')
+  await app.typeText('Name', name)
+  await app.typeText('RA (J2000)', '19:23:22')
+  await app.typeText('Dec (J2000)', '+15:06:30')
 }
 
 export async function startHydrogenSession(app, name) {
   await fillHydrogenForm(app, name)
-  await app.press('Start')
+  await app.pressControl('Start')
   await app.findControl('Mark Event').waitFor()
 }
 
 export async function stopSession(app) {
-  await app.press('Stop')
-  await app.press('Stop session')
+  await app.pressControl('Stop')
+  await app.pressControl('Stop session')
   await app.waitForText('Candidates and events')
 }
 

@@ -10,8 +10,8 @@ export const clock = { getCurrentTime: () => Date.now() }
 export const links = { openUrl: (url) => Linking.openURL(url) }
 
 export const keepAwake = {
-  activate: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),
-  deactivate: () => deactivateKeepAwake(KEEP_AWAKE_TAG),
+  acquireLock: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),
+  releaseLock: () => deactivateKeepAwake(KEEP_AWAKE_TAG),
 }
 
 export const appState = {

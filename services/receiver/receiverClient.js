@@ -113,7 +113,7 @@ export function createReceiverClient({ WebSocket, getCurrentTime }) {
     }
   }
 
-  function disconnect() {
+  function closeConnection() {
     clearTimeout(retryTimer)
     closeSocketsExcept(null)
     url = null
@@ -123,7 +123,7 @@ export function createReceiverClient({ WebSocket, getCurrentTime }) {
     /** Opens a new socket now. An address that is not valid leaves the status at 'waiting'. */
     connect(address) {
       const nextUrl = parseReceiverAddress(address).url
-      if (nextUrl !== url) disconnect()
+      if (nextUrl !== url) closeConnection()
       if (nextUrl) {
         url = nextUrl
         openSocket()
@@ -133,7 +133,7 @@ export function createReceiverClient({ WebSocket, getCurrentTime }) {
     onFrame: (listener) => addListener(frameListeners, listener),
     onState: (listener) => addListener(stateListeners, listener),
     close() {
-      disconnect()
+      closeConnection()
       setStatus('closed')
     },
   }

@@ -1,4 +1,4 @@
-// A feed is { path, typicalByteCount, parse(text) }. `parse` throws a SyntaxError for a garbled file.
+// A feed is { path, typicalByteCount, parseText(text) }. `parse` throws a SyntaxError for a garbled file.
 
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
 import { getIndexDayMs } from '../../domain/solar/intervals.js'
@@ -30,17 +30,17 @@ function selectGoesFeeds(window, currentTimeMs) {
     flux: {
       path: `/json/goes/primary/xrays-${fluxFile.name}.json`,
       typicalByteCount: fluxFile.typicalByteCount,
-      parse: (text) => parseFlux(text, window),
+      parseText: (text) => parseFlux(text, window),
     },
     recentFlares: {
       path: '/json/goes/primary/xray-flares-7-day.json',
       typicalByteCount: 30_000,
-      parse: parseFlares,
+      parseText: parseFlares,
     },
     latestFlare: {
       path: '/json/goes/primary/xray-flares-latest.json',
       typicalByteCount: 500,
-      parse: parseFlares,
+      parseText: parseFlares,
     },
   }
 }
@@ -50,13 +50,13 @@ function selectKpFeed(dayMs, currentTimeMs) {
     return {
       path: '/products/noaa-planetary-k-index.json',
       typicalByteCount: 5_000,
-      parse: (text) => parseThreeHourlyKp(text, dayMs),
+      parseText: (text) => parseThreeHourlyKp(text, dayMs),
     }
   }
   return {
     path: '/text/daily-geomagnetic-indices.txt',
     typicalByteCount: 4_000,
-    parse: (text) => parseDailyKp(text, dayMs),
+    parseText: (text) => parseDailyKp(text, dayMs),
   }
 }
 
@@ -69,12 +69,12 @@ export function selectFeeds(window, currentTimeMs) {
     editedEvents: {
       path: '/json/edited_events.json',
       typicalByteCount: 400_000,
-      parse: parseEditedEvents,
+      parseText: parseEditedEvents,
     },
     dailyIndices: {
       path: '/text/daily-solar-indices.txt',
       typicalByteCount: 3_000,
-      parse: (text) => parseDailySolarIndices(text, dayMs),
+      parseText: (text) => parseDailySolarIndices(text, dayMs),
     },
     kp: selectKpFeed(dayMs, currentTimeMs),
   }

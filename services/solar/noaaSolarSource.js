@@ -60,14 +60,14 @@ function assembleActivity(values, errors, window) {
 /** The SolarSource on NOAA SWPC's public feeds. `getCurrentTime` returns epoch milliseconds. */
 export function createNoaaSolarSource({ fetch, getCurrentTime }) {
   async function fetchFeed(feed, reportProgress) {
-    const download = () =>
+    const downloadFeed = () =>
       downloadText(fetch, BASE_URL + feed.path, (byteCount) => reportProgress(feed, byteCount))
-    const text = await download()
+    const text = await downloadFeed()
     try {
-      return feed.parse(text)
+      return feed.parseText(text)
     } catch {
       // NOAA rewrites its files in place, and a read during a rewrite is garbled.
-      return feed.parse(await download())
+      return feed.parseText(await downloadFeed())
     }
   }
 

@@ -139,7 +139,7 @@ export function createStorage({ fileSystem, clock }) {
     retryFailedWrites: queue.retryFailedWrites,
 
     /** Resolves after every queued write was attempted and the index file was brought up to date. */
-    async flush() {
+    async flushWrites() {
       await queue.retryFailedWrites()
       await writeIndex()
       await queue.runTask(() => {}).catch(() => {})

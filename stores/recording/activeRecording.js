@@ -52,8 +52,8 @@ export function createActiveRecording(context, sessionId, spectra) {
   function setKeptAwake(isNeeded) {
     if (isNeeded === isKeptAwake) return
     isKeptAwake = isNeeded
-    if (isNeeded) keepAwake.activate()
-    else keepAwake.deactivate()
+    if (isNeeded) keepAwake.acquireLock()
+    else keepAwake.releaseLock()
   }
 
   /** Frames are recorded only while `status` is 'recording' and the dish is on the target. */
@@ -62,15 +62,15 @@ export function createActiveRecording(context, sessionId, spectra) {
     const shouldRecord = status === 'recording' && !referenceFlow.isOpen()
     if (shouldRecord === isRecordingFrames) return
     isRecordingFrames = shouldRecord
-    if (shouldRecord) recorder.resume(timeMs)
-    else recorder.pause(timeMs)
+    if (shouldRecord) recorder.resumeRecording(timeMs)
+    else recorder.pauseRecording(timeMs)
   }
 
   function changeStatus(computeChanges) {
     const timeMs = clock.getCurrentTime()
     const changes = computeChanges(getSession(), timeMs)
     followStatus(changes.status, timeMs)
-    if (changes.status === 'completed') recorder.finish(timeMs)
+    if (changes.status === 'completed') recorder.finishRecording(timeMs)
     return checkpoints.saveAll(timeMs, changes)
   }
 
@@ -104,7 +104,7 @@ export function createActiveRecording(context, sessionId, spectra) {
       checkpoints.saveAll(timeMs, { pendingAbsence })
     }
     recorder.endGap(timeMs)
-    feed.reconnect()
+    feed.reconnectReceiver()
     feed.requestRedraw()
   }
 
@@ -130,12 +130,12 @@ export function createActiveRecording(context, sessionId, spectra) {
     setReference,
     followReceiverAddress,
     handleAppState,
-    reconnect: feed.reconnect,
-    pause: () => changeStatus(pauseSession),
-    resume: () => changeStatus(resumeSession),
-    complete: () => changeStatus(completeSession),
+    reconnectReceiver: feed.reconnectReceiver,
+    pauseRecording: () => changeStatus(pauseSession),
+    resumeRecording: () => changeStatus(resumeSession),
+    completeRecording: () => changeStatus(completeSession),
 
-    start() {
+    startRecording() {
       followStatus(getSession().status, clock.getCurrentTime())
       followReceiverAddress()
       feed.publishState()

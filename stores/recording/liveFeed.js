@@ -67,10 +67,10 @@ export function createLiveFeed(
     publishState,
     requestRedraw,
     setUrl: connection.setUrl,
-    reconnect: connection.reconnect,
+    reconnectReceiver: connection.reconnectReceiver,
     close() {
       connection.close()
-      redrawLimiter.cancel()
+      redrawLimiter.cancelRedraw()
     },
   }
 }

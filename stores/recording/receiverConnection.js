@@ -15,7 +15,7 @@ export function createReceiverConnection({ services, onFrame, onChange }) {
     }),
   ]
 
-  async function reconnect() {
+  async function reconnectReceiver() {
     const ownAttemptNumber = ++attemptNumber
     if (currentUrl === '') return
     const isGranted = await services.localNetwork.requestPermission()
@@ -30,7 +30,7 @@ export function createReceiverConnection({ services, onFrame, onChange }) {
   }
 
   return {
-    reconnect,
+    reconnectReceiver,
 
     /** Follows the address in Settings. An empty `url` disconnects. */
     setUrl(url) {
@@ -38,7 +38,7 @@ export function createReceiverConnection({ services, onFrame, onChange }) {
       currentUrl = url
       client.close()
       onChange({ status: url === '' ? 'none' : 'waiting' })
-      reconnect()
+      reconnectReceiver()
     },
 
     close() {

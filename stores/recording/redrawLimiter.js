@@ -16,5 +16,5 @@ export function createRedrawLimiter(redraw, getIntervalMs) {
     redraw()
   }
 
-  return { requestRedraw, cancel: () => clearTimeout(cooldownTimer) }
+  return { requestRedraw, cancelRedraw: () => clearTimeout(cooldownTimer) }
 }

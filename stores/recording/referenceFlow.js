@@ -46,7 +46,7 @@ export function createReferenceFlow({ clock, onStepChange }) {
       if (capture.getIntegrationSeconds() >= REFERENCE_CAPTURE_SECONDS) finishCapture()
     },
 
-    begin() {
+    beginFlow() {
       if (step === null) setStep('aiming')
     },
     startCapture() {
@@ -59,7 +59,7 @@ export function createReferenceFlow({ clock, onStepChange }) {
     cancelCapture() {
       if (step === 'capturing') setStep('returning')
     },
-    end() {
+    endFlow() {
       if (step !== null) setStep(null)
     },
   }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import JSZip from 'jszip'
 
 import { createSessionRecord, createTargetRecord } from '../fixtures/journalRecords.js'
-import { advanceTime, press, renderApp, typeText } from '../support/renderApp.js'
+import { advanceTime, pressControl, renderApp, typeText } from '../support/renderApp.js'
 
 // JSZip calls setImmediate between chunks. In React Native that is a microtask, not a timer.
 async function renderBackupApp(options) {
@@ -15,27 +15,27 @@ afterEach(() => globalThis.setImmediate.mockRestore())
 
 async function openSettings() {
   const app = await renderBackupApp({
-    async seed({ journalStore, libraryStore }) {
+    async seedStores({ journalStore, libraryStore }) {
       await journalStore.getState().createSession(createSessionRecord())
       libraryStore.getState().saveTarget(createTargetRecord())
     },
   })
-  await press('Settings')
+  await pressControl('Settings')
   return app
 }
 
 async function exportZip({ services }) {
-  await press(/Export local data/)
+  await pressControl(/Export local data/)
   await screen.findByText('Last export created 1 Jul 2026')
   return services.fileSystem.readBytes(services.sharing.shareFile.mock.lastCall[0])
 }
 
 async function deleteAllData() {
-  await press('Delete all data')
+  await pressControl('Delete all data')
   await typeText('Type DELETE to confirm', 'delete ')
-  await press('Delete all')
+  await pressControl('Delete all')
   await screen.findByText('All data deleted')
-  await press('Done')
+  await pressControl('Done')
 }
 
 async function recordFromSettings() {
@@ -43,7 +43,7 @@ async function recordFromSettings() {
   const { targetName, presetKind, raDeg, decDeg, minMHz, maxMHz } = createSessionRecord()
   const fields = { targetName, presetKind, raDeg, decDeg, minMHz, maxMHz, usesReceiver: true }
   await act(() => app.stores.recordingStore.getState().startSession(fields))
-  await press('Settings')
+  await pressControl('Settings')
   await advanceTime(35_000)
   return app
 }
@@ -80,9 +80,9 @@ test('a double tap on Export opens the share sheet once', async () => {
 
 test('Delete all data does nothing until the confirmation is typed', async () => {
   const app = await openSettings()
-  await press('Delete all data')
+  await pressControl('Delete all data')
   await typeText('Type DELETE to confirm', 'DEL')
-  await press('Delete all')
+  await pressControl('Delete all')
   expect(getSessionCount(app)).toBe(1)
 })
 
@@ -90,12 +90,12 @@ test('a deleted journal comes back through the preview of its backup', async () 
   const app = await openSettings()
   app.services.fileSystem.setPickedFile(await exportZip(app))
   await deleteAllData()
-  await press(/Restore from backup/)
+  await pressControl(/Restore from backup/)
   await screen.findByText('1 session is not in your journal yet')
   expect(getSessionCount(app)).toBe(0)
-  await press('Restore')
+  await pressControl('Restore')
   await screen.findByText('Backup restored')
-  expect(getSessionCount(await app.relaunch())).toBe(1)
+  expect(getSessionCount(await app.relaunchApp())).toBe(1)
 })
 
 test('Delete all data during a recording leaves no file behind', async () => {
@@ -109,9 +109,9 @@ test('a recording comes back from a backup paused, with its spectrum', async () 
   const app = await recordFromSettings()
   app.services.fileSystem.setPickedFile(await exportZip(app))
   await deleteAllData()
-  await press(/Restore from backup/)
+  await pressControl(/Restore from backup/)
   await screen.findByText('Restore this backup?')
-  await press('Restore')
+  await pressControl('Restore')
   await screen.findByText('Backup restored')
   const { source } = app.stores.recordingStore.getState()
   expect(app.stores.journalStore.getState().summaries).toMatchObject([{ status: 'paused' }])
@@ -121,26 +121,26 @@ test('a recording comes back from a backup paused, with its spectrum', async () 
 test('a truncated backup is refused with its cause', async () => {
   const app = await openSettings()
   app.services.fileSystem.setPickedFile((await exportZip(app)).slice(0, 500))
-  await press(/Restore from backup/)
+  await pressControl(/Restore from backup/)
   expect(await screen.findByText(/This zip is incomplete/)).toBeOnTheScreen()
 })
 
 test('a failed write shows a notice until Retry succeeds', async () => {
   const { services } = await openSettings()
   services.fileSystem.setDiskFull(true)
-  await press(/Reduce Motion/)
+  await pressControl(/Reduce Motion/)
   expect(screen.getByText('Changes not saved yet')).toBeOnTheScreen()
   services.fileSystem.setDiskFull(false)
-  await press('Retry')
+  await pressControl('Retry')
   expect(screen.queryByText('Changes not saved yet')).toBeNull()
 })
 
 test('a damaged file is named in a report, which Done dismisses', async () => {
   const app = await openSettings()
   await app.services.fileSystem.writeFile('documents/journal/targets.json', '{"')
-  await app.relaunch()
-  await press('Details')
+  await app.relaunchApp()
+  await pressControl('Details')
   expect(screen.getByText('Saved targets')).toBeOnTheScreen()
-  await press('Done')
+  await pressControl('Done')
   expect(screen.queryByText('A file was damaged')).toBeNull()
 })

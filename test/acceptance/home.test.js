@@ -24,7 +24,8 @@ test('acceptance check 10: sessions of 60 s on the last three UT days give a str
 
   await renderApp({
     startUT: '2026-07-01T12:00:00Z',
-    seed: ({ journalStore }) => Promise.all(sessions.map(journalStore.getState().createSession)),
+    seedStores: ({ journalStore }) =>
+      Promise.all(sessions.map(journalStore.getState().createSession)),
   })
 
   expect(screen.getByLabelText('Streak 3 days')).toBeOnTheScreen()

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 
-import { advanceTime, press, renderApp, typeText } from '../support/renderApp.js'
+import { advanceTime, pressControl, renderApp, typeText } from '../support/renderApp.js'
 import { readLatestSession, startOrionSession, stopSession } from '../support/sessionSteps.js'
 
 test('acceptance check 2: the Hydrogen Survey preset opens Live on 1400–1440 MHz and stores raDeg', async () => {
@@ -9,7 +9,7 @@ test('acceptance check 2: the Hydrogen Survey preset opens Live on 1400–1440 M
   await startOrionSession()
 
   expect(screen.getByRole('button', { name: 'Mark Event' })).toBeOnTheScreen()
-  const { stores } = await app.relaunch()
+  const { stores } = await app.relaunchApp()
   const session = await act(() => readLatestSession(stores))
   expect(session).toMatchObject({ minMHz: 1400, maxMHz: 1440, presetKind: 'hydrogen' })
   expect(session.raDeg).toBeCloseTo(83.82, 2)
@@ -17,8 +17,8 @@ test('acceptance check 2: the Hydrogen Survey preset opens Live on 1400–1440 M
 
 test('acceptance check 3: a declination of +95:00:00 shows an error and disables Start', async () => {
   await renderApp()
-  await press('New session')
-  await press('Solar')
+  await pressControl('New session')
+  await pressControl('Solar')
 
   await typeText('Dec (J2000)', '+95:00:00')
 
@@ -28,8 +28,8 @@ test('acceptance check 3: a declination of +95:00:00 shows an error and disables
 
 test('acceptance check 4: a span from 900 to 800 MHz shows an error and blocks Start', async () => {
   await renderApp()
-  await press('New session')
-  await press('Solar')
+  await pressControl('New session')
+  await pressControl('Solar')
 
   await typeText('Min MHz', '900')
   await typeText('Max MHz', '800')
@@ -54,9 +54,9 @@ test('acceptance check 6: 120 s of recording and a pause of 60 s give 120 active
   await startOrionSession()
   await advanceTime(120_000)
 
-  await press('Pause')
+  await pressControl('Pause')
   await advanceTime(60_000)
-  await press('Resume')
+  await pressControl('Resume')
   await stopSession()
 
   const session = await readLatestSession(stores)
@@ -69,10 +69,10 @@ test('acceptance check 7: a marked event appears in Session Detail with its UT t
   await startOrionSession()
   jest.setSystemTime(Date.parse('2026-07-01T12:00:42Z'))
 
-  await press('Mark Event')
+  await pressControl('Mark Event')
   await advanceTime(9000)
   await typeText('Label (optional)', 'burst')
-  await press('Done')
+  await pressControl('Done')
   await stopSession()
 
   expect(screen.getByRole('button', { name: /burst/ })).toHaveTextContent(/12:00:42 UT/)
@@ -82,12 +82,12 @@ test('acceptance check 8: weather notes survive a force-quit', async () => {
   const app = await renderApp()
   await startOrionSession()
   await stopSession()
-  await press('Weather')
+  await pressControl('Weather')
 
   await typeText('Weather notes', 'Clear, −3 °C')
-  await app.relaunch()
+  await app.relaunchApp()
 
-  await press(/Hydrogen Survey/)
-  await press('Weather')
+  await pressControl(/Hydrogen Survey/)
+  await pressControl('Weather')
   expect(screen.getByLabelText('Weather notes')).toHaveDisplayValue('Clear, −3 °C')
 })

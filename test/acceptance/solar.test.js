@@ -19,7 +19,7 @@ import {
 } from '../fixtures/solarRecords.js'
 import { describeInTimeZones } from '../support/describeInTimeZones.js'
 import { getPlot, readPlotPixels } from '../support/plotSteps.js'
-import { advanceTime, press, renderApp } from '../support/renderApp.js'
+import { advanceTime, pressControl, renderApp } from '../support/renderApp.js'
 
 const OFFLINE_TEXT = 'Offline — try again when connected.'
 const NOT_AVAILABLE_TEXT = 'Data not available for this date.'
@@ -32,7 +32,7 @@ async function openSessionDetail({ startUT = DAYS_AFTER_SESSION_UT, session, ...
   const app = await renderApp({
     startUT,
     services: { solarSource: createFakeSolarSource(source) },
-    async seed({ journalStore }) {
+    async seedStores({ journalStore }) {
       const journal = journalStore.getState()
       await journal.createSession(
         createSolarSessionRecord({ targetName: 'Afternoon Sun', ...session })
@@ -41,13 +41,13 @@ async function openSessionDetail({ startUT = DAYS_AFTER_SESSION_UT, session, ...
       await journal.saveSpectra(SOLAR_SESSION_ID, createSolarSpectraRecord())
     },
   })
-  await press(SESSION_ROW_NAME)
+  await pressControl(SESSION_ROW_NAME)
   return app
 }
 
 async function openComparison(options) {
   const app = await openSessionDetail(options)
-  await press('Compare with solar indices')
+  await pressControl('Compare with solar indices')
   return app
 }
 
@@ -90,11 +90,11 @@ describeInTimeZones(() => {
   })
 
   test('offline after a relaunch, the cache is shown as stale with its age', async () => {
-    const { services, relaunch } = await openComparison({ startUT: SOON_AFTER_SESSION_UT })
+    const { services, relaunchApp } = await openComparison({ startUT: SOON_AFTER_SESSION_UT })
     services.solarSource.setScenario('error')
-    await relaunch(3 * MS_PER_HOUR + 30_000)
-    await press(SESSION_ROW_NAME)
-    await press('Compare with solar indices')
+    await relaunchApp(3 * MS_PER_HOUR + 30_000)
+    await pressControl(SESSION_ROW_NAME)
+    await pressControl('Compare with solar indices')
     expect(screen.getByText('Saved 3 h ago')).toBeVisible()
     expect(screen.getByText(MATCH_TEXT)).toBeVisible()
   })
@@ -114,7 +114,7 @@ describeInTimeZones(() => {
 test('Try again loads the comparison once the network is back', async () => {
   const { services } = await openComparison({ scenario: 'error' })
   services.solarSource.setScenario('flare')
-  await press('Try again')
+  await pressControl('Try again')
   expect(screen.getByText(MATCH_TEXT)).toBeVisible()
 })
 
@@ -171,7 +171,7 @@ test.each([
 
 test('the SolarHam link opens its home page', async () => {
   const { services } = await openComparison()
-  await press('SolarHam')
+  await pressControl('SolarHam')
   expect(services.links.openUrl).toHaveBeenCalledWith('https://www.solarham.com/')
 })
 
@@ -183,7 +183,7 @@ test('Session Detail says how long NOAA keeps the flux, without contacting it', 
 
 test('Session Detail drops that line once the session is compared', async () => {
   await openComparison()
-  await press('Back')
+  await pressControl('Back')
   expect(screen.getByRole('button', { name: 'Compare with solar indices' })).toBeVisible()
   expect(screen.queryByText(RETENTION_TEXT)).toBeNull()
 })

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createSessionRecord } from '../fixtures/journalRecords.js'
-import { advanceTime, press, renderApp } from '../support/renderApp.js'
+import { advanceTime, pressControl, renderApp } from '../support/renderApp.js'
 
 const TARGET = { name: 'Aquila arm', raDeg: 290.75, decDeg: 15.5 }
 
@@ -12,17 +12,17 @@ async function seedSessionOnTarget({ libraryStore, journalStore }) {
 }
 
 test('acceptance check 12: a session keeps the name and coordinates of a deleted target', async () => {
-  const app = await renderApp({ seed: seedSessionOnTarget })
-  await press('Targets')
+  const app = await renderApp({ seedStores: seedSessionOnTarget })
+  await pressControl('Targets')
 
   await fireEvent(screen.getByRole('button', { name: /^Aquila arm/ }), 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   })
   await advanceTime(0)
 
-  const { stores } = await app.relaunch()
+  const { stores } = await app.relaunchApp()
   expect(stores.libraryStore.getState().targets).toEqual([])
-  await press(/Aquila arm/)
+  await pressControl(/Aquila arm/)
   expect(screen.getByRole('heading', { name: 'Aquila arm' })).toBeOnTheScreen()
   expect(screen.getByText(/19:23:00\.0.*\+15:30:00/)).toBeOnTheScreen()
 })

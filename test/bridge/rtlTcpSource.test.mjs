@@ -66,7 +66,7 @@ describe('--source rtl-tcp', { concurrency: 3 }, () => {
 
   test('frames resume on the same client after rtl_tcp restarts', async (context) => {
     const { rtlTcp, bridge, messages } = await connectThroughBridge(context)
-    rtlTcp.stop()
+    rtlTcp.close()
     await waitUntil(() => bridge.output.stderr.includes('Retrying'))
     await startMockRtlTcp(context, { port: rtlTcp.port, sky: { line: null } })
     await waitUntil(() => messages.length > 0)

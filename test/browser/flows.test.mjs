@@ -20,14 +20,15 @@ before(async () => {
 after(() => preview.close())
 
 const readVisibleText = (app) => app.page.locator('body').innerText()
-const waitForWrites = (app) => app.runInApp(({ stores }) => stores.journalStore.getState().flush())
+const waitForWrites = (app) =>
+  app.runInApp(({ stores }) => stores.journalStore.getState().flushWrites())
 
 test('a session over a real WebSocket ends in Session Detail with its line and event', async (context) => {
   const { app } = await recordFrames(context, preview, FRAMES)
 
-  await app.press('Mark Event')
-  await app.type('Label (optional)', 'Re-centred the feed')
-  await app.press('Done')
+  await app.pressControl('Mark Event')
+  await app.typeText('Label (optional)', 'Re-centred the feed')
+  await app.pressControl('Done')
   await stopSession(app)
 
   const text = await readVisibleText(app)
@@ -49,14 +50,14 @@ test('malformed messages do not interrupt the recording', async (context) => {
 
 test('a reload during a session brings it back paused, with its notes', async (context) => {
   const { app } = await recordFrames(context, preview, FRAMES.slice(0, 3))
-  await app.press('Notes')
-  await app.type('Observation notes', 'Feed loose')
+  await app.pressControl('Notes')
+  await app.typeText('Observation notes', 'Feed loose')
   await waitForWrites(app)
 
-  await app.load()
-  await app.press('Return to Hydrogen Survey')
+  await app.loadPage()
+  await app.pressControl('Return to Hydrogen Survey')
   await app.findControl('Resume').waitFor()
-  await app.press('Notes')
+  await app.pressControl('Notes')
 
   assert.equal(await app.findField('Observation notes').inputValue(), 'Feed loose')
 })

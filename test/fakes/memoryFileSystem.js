@@ -92,7 +92,7 @@ export function createMemoryFileSystem(initialFiles = new Map()) {
     },
 
     /** Kills this instance and returns the file system that the next launch finds. */
-    relaunch() {
+    simulateRestart() {
       killIndex = operationCount
       return createMemoryFileSystem(files)
     },

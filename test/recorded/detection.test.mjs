@@ -91,7 +91,7 @@ function detectBursts(frames) {
   const changes = frames.flatMap((frame) =>
     detector.addFrame({ ...frame, binCount: frame.powerDb.length }, Date.parse(frame.t))
   )
-  return [...changes, ...detector.finish(Date.parse(frames.at(-1).t))]
+  return [...changes, ...detector.finishBursts(Date.parse(frames.at(-1).t))]
     .filter(({ type }) => type === 'end')
     .map(({ burst }) => burst)
 }

@@ -148,7 +148,7 @@ function defineTests() {
   })
 
   test('the X1.0 peak of 2026-06-03 stays cached after a refresh with the outage', async () => {
-    const { clock, journalStore, getJournal, relaunch } = await launchJournal()
+    const { clock, journalStore, getJournal, relaunchApp } = await launchJournal()
     const solarSource = createNoaaSolarSource({ fetch: fetchFromLoopback, ...clock })
     const solarStore = createSolarStore({ services: { clock, solarSource }, journalStore })
     const session = createSolarSessionRecord({
@@ -166,7 +166,7 @@ function defineTests() {
       await solarStore.getState().refreshComparison(session.id)
     }
 
-    const { xray, fetchedAt } = await (await relaunch()).getJournal().readComparison(session.id)
+    const { xray, fetchedAt } = await (await relaunchApp()).getJournal().readComparison(session.id)
     assert.equal(fetchedAt, '2026-06-03T23:41:00.000Z')
     assert.equal(formatPeak(xray), 'X1.0 2026-06-03T11:28')
   })

@@ -7,7 +7,7 @@ import {
   createRecordingSessionRecord,
   createSessionRecord,
 } from '../fixtures/journalRecords.js'
-import { press, renderApp, typeText } from '../support/renderApp.js'
+import { pressControl, renderApp, typeText } from '../support/renderApp.js'
 
 const SEARCH_LABEL = 'Search the journal'
 const SESSIONS = [
@@ -18,9 +18,9 @@ const SESSIONS = [
 
 async function openJournal(seedJournal) {
   const app = await renderApp({
-    seed: ({ journalStore }) => seedJournal?.(journalStore.getState()),
+    seedStores: ({ journalStore }) => seedJournal?.(journalStore.getState()),
   })
-  await press('Journal')
+  await pressControl('Journal')
   return app
 }
 
@@ -36,7 +36,7 @@ test('an empty journal leads to a new session', async () => {
   await openJournal()
   expect(screen.getByText('Your journal is empty')).toBeOnTheScreen()
 
-  await press('New session')
+  await pressControl('New session')
 
   expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen()
 })
@@ -73,18 +73,18 @@ test.each([
 test('a preset chip lists only that kind', async () => {
   await openJournal(seedSessions)
 
-  await press('Hydrogen Survey')
+  await pressControl('Hydrogen Survey')
 
   expect(getListedNames()).toEqual(['Cygnus A', 'Orion'])
 })
 
 test('a search without results can be widened to every kind, keeping the query', async () => {
   await openJournal(seedSessions)
-  await press('Solar')
+  await pressControl('Solar')
   await typeText(SEARCH_LABEL, 'orion')
   expect(screen.getByText('No Solar sessions match “orion”')).toBeOnTheScreen()
 
-  await press('Search all sessions')
+  await pressControl('Search all sessions')
 
   expect(getListedNames()).toEqual(['Orion'])
 })
@@ -111,7 +111,7 @@ test('a session in progress shows its status', async () => {
 test('a row opens its session', async () => {
   const { stores } = await openJournal(seedSessions)
 
-  await press(/Orion/)
+  await pressControl(/Orion/)
 
   expect(Object.keys(stores.journalStore.getState().entries)).toEqual(['orion'])
   expect(screen.getByText('Aircraft overhead')).toBeOnTheScreen()

@@ -4,7 +4,7 @@ import { useTheme as usePaperTheme } from 'react-native-paper'
 
 import { App } from '../../App.js'
 import { createSessionRecord } from '../fixtures/journalRecords.js'
-import { press, renderApp } from '../support/renderApp.js'
+import { pressControl, renderApp } from '../support/renderApp.js'
 
 jest.mock('expo-splash-screen')
 
@@ -14,7 +14,7 @@ const FAILURE_TITLE = 'Your journal could not be opened'
 async function prepareLaunch(settings) {
   const { services } = await renderApp({
     settings,
-    seed: ({ journalStore }) =>
+    seedStores: ({ journalStore }) =>
       journalStore.getState().createSession(createSessionRecord({ targetName: 'Cygnus A' })),
   })
   await screen.unmount()
@@ -42,7 +42,7 @@ describe('when the journal directory cannot be listed', () => {
   })
 
   test('no file is changed', async () => {
-    await press('Try again')
+    await pressControl('Try again')
 
     expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen()
     expect(fileSystem.getOperationCount()).toBe(operationCount)
@@ -51,7 +51,7 @@ describe('when the journal directory cannot be listed', () => {
   test('Try again opens the journal once it can be listed', async () => {
     listDirectory.mockRestore()
 
-    await press('Try again')
+    await pressControl('Try again')
 
     expect(await screen.findByText('Cygnus A')).toBeOnTheScreen()
   })

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { SESSION_FIELDS } from '../support/launchRecording.js'
-import { advanceTime, press, renderApp } from '../support/renderApp.js'
+import { advanceTime, pressControl, renderApp } from '../support/renderApp.js'
 
 async function openSheetInNewSession(stores) {
   await act(() => stores.recordingStore.getState().startSession(SESSION_FIELDS))
   await advanceTime(1000)
-  await press(/Orion/)
-  await press('Reference')
+  await pressControl(/Orion/)
+  await pressControl('Reference')
 }
 
 async function captureReference() {
@@ -16,16 +16,16 @@ async function captureReference() {
     settings: { reduceMotion: true },
   })
   await openSheetInNewSession(stores)
-  await press('Capture a reference')
-  await press('Capture')
+  await pressControl('Capture a reference')
+  await pressControl('Capture')
   await advanceTime(2000)
-  await press('Finish now')
+  await pressControl('Finish now')
   return { stores, getRecording: stores.recordingStore.getState }
 }
 
 async function returnToTarget() {
   await advanceTime(1000)
-  await press('Back on target')
+  await pressControl('Back on target')
 }
 
 test('the guided flow captures a reference and closes when the dish is back', async () => {
@@ -38,7 +38,7 @@ test('the guided flow captures a reference and closes when the dish is back', as
 
 test('a double tap on Finish now does not resume recording', async () => {
   const { getRecording } = await captureReference()
-  await press('Back on target')
+  await pressControl('Back on target')
   expect(getRecording().referenceCapture.step).toBe('returning')
 })
 
@@ -46,10 +46,10 @@ test('a removed reference is offered with its age, and applied on request', asyn
   const { getRecording } = await captureReference()
   await returnToTarget()
   jest.setSystemTime(Date.now() + 25 * 60_000)
-  await press('Reference')
-  await press('Remove')
+  await pressControl('Reference')
+  await pressControl('Remove')
   expect(screen.getByText(/Captured 25 min ago/)).toBeOnTheScreen()
   expect(getRecording().reference).toBeNull()
-  await press('Use it')
+  await pressControl('Use it')
   expect(screen.getByText('Reference in use')).toBeOnTheScreen()
 })

@@ -9,7 +9,7 @@ import { AppText } from '../../components/AppText.js'
 import { createFrame } from '../fixtures/frames.js'
 import { openLive } from '../support/openLive.js'
 import { dragPlot, tapPlot } from '../support/plotSteps.js'
-import { advanceTime, press, renderApp, typeText } from '../support/renderApp.js'
+import { advanceTime, pressControl, renderApp, typeText } from '../support/renderApp.js'
 import { fillOrionForm, stopSession } from '../support/sessionSteps.js'
 
 jest.mock('../../components/AppText.js', () => ({
@@ -55,7 +55,7 @@ describe('Live', () => {
     'frames and checkpoints in the %s view render neither the header nor the controls',
     async (viewName) => {
       const app = await openSteadyLive()
-      await press(viewName)
+      await pressControl(viewName)
       const texts = [...HEADER_TEXTS, ...CONTROL_TEXTS]
       expect(await listRenderedTexts(texts, () => sendFourSeconds(app))).toEqual([])
     }
@@ -68,7 +68,7 @@ describe('Live', () => {
 
   test('a keystroke in a note renders neither Live nor Home', async () => {
     await openSteadyLive()
-    await press('Notes')
+    await pressControl('Notes')
     const texts = [...HEADER_TEXTS, ...CONTROL_TEXTS, ...HOME_TEXTS]
     expect(await listRenderedTexts(texts, () => typeText('Observation notes', 'C'))).toEqual([])
   })
@@ -78,7 +78,7 @@ describe('Live', () => {
     ['panning', () => dragPlot(/spectrum/, 0.2)],
   ])('%s renders neither the header nor the controls', async (gestureName, performGesture) => {
     await openSteadyLive({ reduceMotion: true })
-    await press('Fit')
+    await pressControl('Fit')
     const texts = [...HEADER_TEXTS, ...CONTROL_TEXTS]
     expect(await listRenderedTexts(texts, performGesture)).toEqual([])
   })

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { MUNICH_SITE } from '../fakes/fakeLocation.js'
 import { createSessionRecord } from '../fixtures/journalRecords.js'
-import { advanceTime, press, pressTwice, renderApp, typeText } from '../support/renderApp.js'
+import { advanceTime, pressControl, pressTwice, renderApp, typeText } from '../support/renderApp.js'
 import {
   fillOrionForm,
   readLatestSession,
@@ -12,7 +12,8 @@ import {
 
 function renderWithSession(fields, options) {
   return renderApp({
-    seed: ({ journalStore }) => journalStore.getState().createSession(createSessionRecord(fields)),
+    seedStores: ({ journalStore }) =>
+      journalStore.getState().createSession(createSessionRecord(fields)),
     ...options,
   })
 }
@@ -20,9 +21,9 @@ function renderWithSession(fields, options) {
 describe('New Session', () => {
   test('the Planetary preset shows the Jupiter warning', async () => {
     await renderApp()
-    await press('New session')
+    await pressControl('New session')
 
-    await press('Planetary')
+    await pressControl('Planetary')
 
     expect(screen.getByText('Below analyzer range; displaying 100–120 MHz')).toBeOnTheScreen()
   })
@@ -40,8 +41,8 @@ describe('New Session', () => {
     await renderApp()
     await fillOrionForm()
 
-    await press('Back')
-    await press('Keep editing')
+    await pressControl('Back')
+    await pressControl('Keep editing')
 
     expect(screen.getByLabelText('RA (J2000)')).toHaveDisplayValue('05:35:17')
   })
@@ -50,9 +51,9 @@ describe('New Session', () => {
     await renderApp()
     await fillOrionForm()
     await typeText('Name', 'Orion')
-    await press('Save as target')
+    await pressControl('Save as target')
 
-    await press('Back')
+    await pressControl('Back')
 
     expect(screen.getByText('Recent sessions')).toBeOnTheScreen()
   })
@@ -61,8 +62,8 @@ describe('New Session', () => {
     const { stores } = await renderApp()
     await fillOrionForm()
 
-    await press('Save as target')
-    await press('Start')
+    await pressControl('Save as target')
+    await pressControl('Start')
 
     const [target] = stores.libraryStore.getState().targets
     expect((await readLatestSession(stores)).targetId).toBe(target.id)
@@ -70,12 +71,12 @@ describe('New Session', () => {
 
   test('a typed span cannot be saved under the name of another band', async () => {
     await renderApp()
-    await press('New session')
+    await pressControl('New session')
     await typeText('Min MHz', '1419')
-    await press('Save as band')
+    await pressControl('Save as band')
 
     await typeText('Band name', 'hydrogen ')
-    await press('Save band')
+    await pressControl('Save band')
 
     expect(screen.getByText('Another band already has this name.')).toBeOnTheScreen()
   })
@@ -84,8 +85,8 @@ describe('New Session', () => {
     const { stores } = await renderWithSession({ equipmentNotes: '1.2 m dish, SAWbird' })
     await fillOrionForm()
 
-    await press('Same as last time')
-    await press('Start')
+    await pressControl('Same as last time')
+    await pressControl('Start')
 
     expect((await readLatestSession(stores)).equipmentNotes).toBe('1.2 m dish, SAWbird')
   })
@@ -102,10 +103,10 @@ describe('New Session', () => {
 describe('Connect a receiver', () => {
   test('an address typed with spaces and capitals is stored, and its stream is shown', async () => {
     const { stores } = await renderApp()
-    await press('Connect a receiver')
+    await pressControl('Connect a receiver')
 
     await typeText('Address', ' Demo-Dish.test ')
-    await press('Connect')
+    await pressControl('Connect')
     await advanceTime(1000)
 
     expect(stores.settingsStore.getState().settings.receiverUrl).toBe('ws://demo-dish.test:8765')
@@ -128,7 +129,7 @@ describe('Live', () => {
     expect(screen.getByText('Waiting for receiver…')).toBeOnTheScreen()
 
     services.fakeReceiver.setScenario('spike')
-    await press('Reconnect')
+    await pressControl('Reconnect')
     await advanceTime(1000)
 
     expect(screen.getByLabelText('Peak 1420.400 MHz −60.0 dB')).toBeOnTheScreen()
@@ -136,10 +137,10 @@ describe('Live', () => {
 
   test('frames outside the span name both ranges', async () => {
     await renderApp({ receiverScenario: 'spike' })
-    await press('New session')
-    await press('Planetary')
+    await pressControl('New session')
+    await pressControl('Planetary')
 
-    await press('Start')
+    await pressControl('Start')
     await advanceTime(1000)
 
     expect(screen.getByText(/sends 1400–1440 MHz.*covers 100–120 MHz/)).toBeOnTheScreen()
@@ -149,7 +150,7 @@ describe('Live', () => {
     await renderApp({ settings: { site: MUNICH_SITE } })
     await startOrionSession()
 
-    await press(/El \d+° · Az \d+°/)
+    await pressControl(/El \d+° · Az \d+°/)
 
     expect(screen.getByText(/^Rose 04:\d\d, sets 15:\d\d UT/)).toBeOnTheScreen()
   })
@@ -158,7 +159,7 @@ describe('Live', () => {
     await renderApp()
     await startOrionSession()
 
-    await press('Notes')
+    await pressControl('Notes')
 
     expect(screen.queryByRole('button', { name: 'Mark Event' })).toBeNull()
   })
@@ -167,7 +168,7 @@ describe('Live', () => {
     const { stores } = await renderApp()
     await startOrionSession()
 
-    await press('Stop')
+    await pressControl('Stop')
 
     expect((await readLatestSession(stores)).status).toBe('recording')
   })
@@ -175,7 +176,7 @@ describe('Live', () => {
   test('a double tap on Stop session completes it once and opens Session Detail', async () => {
     const { stores } = await renderApp()
     await startOrionSession()
-    await press('Stop')
+    await pressControl('Stop')
 
     await pressTwice('Stop session')
 
@@ -195,13 +196,13 @@ describe('Live', () => {
   test('after a kill, Home leads back to the paused session with its notes', async () => {
     const app = await renderApp()
     await startOrionSession()
-    await press('Notes')
+    await pressControl('Notes')
     await typeText('Observation notes', 'Feed loose')
 
-    await app.relaunch(3_600_000)
-    await press('Return to Hydrogen Survey')
+    await app.relaunchApp(3_600_000)
+    await pressControl('Return to Hydrogen Survey')
     expect(screen.getByLabelText('Paused 00:00')).toBeOnTheScreen()
-    await press('Notes')
+    await pressControl('Notes')
 
     expect(screen.getByLabelText('Observation notes')).toHaveDisplayValue('Feed loose')
   })
@@ -220,20 +221,20 @@ describe('Session Detail', () => {
 
   test('edited coordinates change the Galactic coordinates', async () => {
     await renderWithSession()
-    await press(/Cygnus A/)
-    await press('Edit metadata')
+    await pressControl(/Cygnus A/)
+    await pressControl('Edit metadata')
 
     await typeText('RA (J2000)', '17:45:37.2')
     await typeText('Dec (J2000)', '-28:56:10')
-    await press('Save')
+    await pressControl('Save')
 
     expect(screen.getByText('ℓ 0.0° · b 0.0°')).toBeOnTheScreen()
   })
 
   test('a double tap on Delete removes the session and its files, and returns to Home', async () => {
     const { services } = await renderWithSession()
-    await press(/Cygnus A/)
-    await press('Delete session')
+    await pressControl(/Cygnus A/)
+    await pressControl('Delete session')
 
     await pressTwice('Delete')
 

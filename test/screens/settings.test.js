@@ -1,19 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { createTargetRecord } from '../fixtures/journalRecords.js'
-import { advanceTime, press, renderApp, typeText } from '../support/renderApp.js'
+import { advanceTime, pressControl, renderApp, typeText } from '../support/renderApp.js'
 
 const OWN_BAND = { id: 'close-up', name: 'Close-up', minMHz: 1419, maxMHz: 1422 }
 
 async function openSettings(options) {
   const app = await renderApp(options)
-  await press('Settings')
+  await pressControl('Settings')
   return app
 }
 
 async function openBands(options) {
   const app = await openSettings(options)
-  await press(/Default band/)
+  await pressControl(/Default band/)
   return app
 }
 
@@ -51,7 +51,7 @@ describe('Settings', () => {
     await fireEvent(getSlider(), 'slidingComplete', 12)
     await advanceTime(0)
 
-    expect(getSettings(await app.relaunch()).anomalyThresholdDb).toBe(12)
+    expect(getSettings(await app.relaunchApp()).anomalyThresholdDb).toBe(12)
   })
 
   test.each([
@@ -75,7 +75,7 @@ describe('Settings', () => {
   ])('the %s switch turns on %s', async (name, settingName) => {
     const app = await openSettings()
 
-    await press(name)
+    await pressControl(name)
 
     expect(screen.getByRole('switch', { name })).toBeChecked()
     expect(getSettings(app)[settingName]).toBe(true)
@@ -84,7 +84,7 @@ describe('Settings', () => {
   test('Reduce Motion is locked on, with the reason, while the system setting is on', async () => {
     const { services } = await openSettings()
 
-    await act(() => services.systemMotion.emit(true))
+    await act(() => services.systemMotion.emitValue(true))
 
     const row = screen.getByRole('switch', { name: /Reduce Motion/ })
     expect(row).toBeChecked()
@@ -94,13 +94,13 @@ describe('Settings', () => {
 
   test('an ignored frequency can be removed', async () => {
     await openSettings({
-      seed: ({ libraryStore }) =>
+      seedStores: ({ libraryStore }) =>
         libraryStore.getState().addMask({ centerMHz: 1420.004, widthMHz: 0.03 }),
     })
-    await press(/Ignored frequencies/)
+    await pressControl(/Ignored frequencies/)
 
-    await press('Stop ignoring 1420.004 MHz')
-    await press('Close')
+    await pressControl('Stop ignoring 1420.004 MHz')
+    await pressControl('Close')
 
     expect(screen.getByRole('button', { name: /Ignored frequencies/ })).toHaveTextContent(/None/)
   })
@@ -109,7 +109,7 @@ describe('Settings', () => {
 describe('Default band', () => {
   const OWN_DEFAULT_OPTIONS = {
     settings: { defaultBandId: OWN_BAND.id },
-    seed({ libraryStore }) {
+    seedStores({ libraryStore }) {
       libraryStore.getState().saveBand(OWN_BAND)
       libraryStore.getState().saveTarget(createTargetRecord({ defaultBandId: OWN_BAND.id }))
     },
@@ -118,10 +118,10 @@ describe('Default band', () => {
   test('a new session starts with the chosen band', async () => {
     await openBands()
 
-    await press('Solar Broadband')
-    await press('Back')
-    await press('Home')
-    await press('New session')
+    await pressControl('Solar Broadband')
+    await pressControl('Back')
+    await pressControl('Home')
+    await pressControl('New session')
 
     expect(screen.getByLabelText('Min MHz')).toHaveDisplayValue('100')
     expect(screen.getByLabelText('Max MHz')).toHaveDisplayValue('1500')
@@ -129,12 +129,12 @@ describe('Default band', () => {
 
   test('a band is added from a name and a typed span', async () => {
     await openBands()
-    await press('Add a band')
+    await pressControl('Add a band')
 
     await typeText('Band name', 'Close-up')
     await typeText('Min MHz', '1419,5')
     await typeText('Max MHz', '1422')
-    await press('Save band')
+    await pressControl('Save band')
 
     expect(screen.getByRole('radio', { name: 'Close-up' })).toHaveTextContent(/1419.5–1422 MHz/)
   })
@@ -142,7 +142,7 @@ describe('Default band', () => {
   test('the confirmation names the defaults that a deletion changes', async () => {
     await openBands(OWN_DEFAULT_OPTIONS)
 
-    await press('Delete Close-up')
+    await pressControl('Delete Close-up')
 
     expect(screen.getByText(/Hydrogen becomes your default band. 1 saved target/)).toBeOnTheScreen()
   })
@@ -150,8 +150,8 @@ describe('Default band', () => {
   test('a cancelled deletion keeps the band', async () => {
     await openBands(OWN_DEFAULT_OPTIONS)
 
-    await press('Delete Close-up')
-    await press('Cancel')
+    await pressControl('Delete Close-up')
+    await pressControl('Cancel')
 
     expect(screen.getByRole('radio', { name: 'Close-up' })).toBeChecked()
   })
@@ -159,8 +159,8 @@ describe('Default band', () => {
   test('deleting a band leaves no default that refers to it', async () => {
     const { stores } = await openBands(OWN_DEFAULT_OPTIONS)
 
-    await press('Delete Close-up')
-    await press('Delete')
+    await pressControl('Delete Close-up')
+    await pressControl('Delete')
 
     expect(screen.queryByRole('radio', { name: 'Close-up' })).toBeNull()
     expect(screen.getByRole('radio', { name: 'Hydrogen' })).toBeChecked()

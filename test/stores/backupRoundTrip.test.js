@@ -133,12 +133,12 @@ test('export, delete all and restore reproduce any journal exactly', async () =>
       const expectedSummaries = app.getJournal().summaries
 
       await app.getBackup().deleteAllData()
-      app.getBackup().dismiss()
+      app.getBackup().dismissOperation()
       expect(app.fileSystem.listPaths()).toEqual([])
       expect((await restoreZip(app, zipBytes)).phase).toBe('restored')
 
       expect(app.getJournal().summaries).toEqual(expectedSummaries)
-      expect(await readJournalContent(await app.relaunch())).toEqual(expectedContent)
+      expect(await readJournalContent(await app.relaunchApp())).toEqual(expectedContent)
     }),
     { seed: 1612, numRuns: 60 }
   )

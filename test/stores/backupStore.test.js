@@ -46,7 +46,7 @@ describe('export', () => {
   test('includes quarantined files', async () => {
     const app = await launchFilled()
     await app.fileSystem.writeFile('documents/journal/targets.json', '{"Cassio')
-    const zip = await JSZip.loadAsync(await exportZip(await app.relaunch()))
+    const zip = await JSZip.loadAsync(await exportZip(await app.relaunchApp()))
     expect(await zip.file(/^damaged\/targets_/)[0].async('string')).toBe('{"Cassio')
   })
 
@@ -119,7 +119,7 @@ describe('restore', () => {
     app.getLibrary().saveTarget({ id: 'target1', name: 'Cas A' })
     const expectedContent = await readJournalContent(app)
     await restoreZip(app, zipBytes)
-    expect(await readJournalContent(await app.relaunch())).toEqual(expectedContent)
+    expect(await readJournalContent(await app.relaunchApp())).toEqual(expectedContent)
   })
 
   test('replaces an older local session and keeps its additional events', async () => {
@@ -152,7 +152,7 @@ describe('restore', () => {
       const zipBytes = await exportZip(source)
       const expectedContent = await readJournalContent(source)
       await source.fileSystem.writeFile(`documents/journal/sessions/session1/${name}.json`, '')
-      const app = await source.relaunch()
+      const app = await source.relaunchApp()
       await restoreZip(app, zipBytes)
       expect(await readJournalContent(app)).toEqual(expectedContent)
     }
@@ -176,7 +176,9 @@ describe('restore', () => {
     expect((await restoreZip(app, zipBytes)).failure.errorCode).toBe('diskFull')
     app.fileSystem.setDiskFull(false)
     await restoreZip(app, zipBytes)
-    expect(await readJournalContent(await app.relaunch())).toEqual(await readJournalContent(source))
+    expect(await readJournalContent(await app.relaunchApp())).toEqual(
+      await readJournalContent(source)
+    )
   })
 })
 
@@ -231,7 +233,7 @@ describe('deleteAllData', () => {
     await exportZip(source)
     await source.getJournal().writeShareFile('session1', 'spectrum.csv', 'a,b')
     await source.fileSystem.writeFile('documents/journal/masks.json', 'garbage')
-    const app = await source.relaunch()
+    const app = await source.relaunchApp()
     await app.getBackup().deleteAllData()
     expect(app.fileSystem.listPaths()).toEqual([])
   })
@@ -259,7 +261,7 @@ describe('deleteAllData', () => {
       const deletion = app.getBackup().deleteAllData()
       app.getJournal().saveEvent('session1', createEventRecord())
       await deletion
-      await app.getJournal().flush()
+      await app.getJournal().flushWrites()
       expect(app.fileSystem.listPaths()).toEqual([])
     }
   )

@@ -18,15 +18,15 @@ const listSessionPaths = (app) =>
 
 test('a session started just before a kill is open and in progress at the next launch', async () => {
   const app = await launchWithSession(createRecordingSessionRecord())
-  const { entries } = (await app.relaunch()).getJournal()
+  const { entries } = (await app.relaunchApp()).getJournal()
   expect(entries.session1.session.status).toBe('recording')
 })
 
 test('a session stopped after the last index write is listed as completed', async () => {
   const app = await launchWithSession(createRecordingSessionRecord())
-  await app.getJournal().flush()
+  await app.getJournal().flushWrites()
   await app.getJournal().updateSession('session1', { status: 'completed' })
-  const { summaries } = (await app.relaunch()).getJournal()
+  const { summaries } = (await app.relaunchApp()).getJournal()
   expect(summaries.map(({ status }) => status)).toEqual(['completed'])
 })
 
@@ -34,7 +34,7 @@ test('load completes every session in progress except the newest', async () => {
   const app = await launchWithSession(createRecordingSessionRecord())
   const startUT = '2026-03-15T01:00:00.000Z'
   await app.getJournal().createSession(createRecordingSessionRecord({ id: 'session2', startUT }))
-  const { summaries } = (await app.relaunch()).getJournal()
+  const { summaries } = (await app.relaunchApp()).getJournal()
   expect(summaries.map(({ id, status }) => [id, status])).toEqual([
     ['session2', 'recording'],
     ['session1', 'completed'],
@@ -49,7 +49,7 @@ test('updateSession changes the state before the write finishes', async () => {
 })
 
 test('updateSession opens a session that is not open', async () => {
-  const app = await (await launchWithSession()).relaunch()
+  const app = await (await launchWithSession()).relaunchApp()
   await app.getJournal().updateSession('session1', { weatherNotes: 'Fog' })
   expect(app.getJournal().entries.session1.session).toMatchObject({
     targetName: 'Cygnus A',
@@ -81,8 +81,8 @@ test('typing a note writes only the session record, once for a burst of keystrok
 
 test('a launch with a current index reads no session directory', async () => {
   const app = await launchWithSession()
-  await app.getJournal().flush()
-  const fileSystem = app.fileSystem.relaunch()
+  await app.getJournal().flushWrites()
+  const fileSystem = app.fileSystem.simulateRestart()
   const readText = jest.spyOn(fileSystem, 'readText')
   const relaunchedApp = await launchJournal(fileSystem)
   expect(relaunchedApp.getJournal().summaries).toHaveLength(1)
@@ -93,7 +93,7 @@ test('saveEvent replaces the event with the same id', async () => {
   const app = await launchWithSession()
   await app.getJournal().saveEvent('session1', createEventRecord())
   await app.getJournal().saveEvent('session1', createEventRecord({ label: 'Aircraft' }))
-  const entry = await (await app.relaunch()).getJournal().openSession('session1')
+  const entry = await (await app.relaunchApp()).getJournal().openSession('session1')
   expect(entry.events.map(({ label }) => label)).toEqual(['Aircraft'])
 })
 
@@ -101,7 +101,7 @@ test('deleteSession removes its directory, share files and index entry', async (
   const app = await launchWithSession()
   await app.getJournal().saveComparison('session1', createComparisonRecord())
   await app.getJournal().writeShareFile('session1', 'spectrum.csv', 'a,b')
-  await app.getJournal().flush()
+  await app.getJournal().flushWrites()
   await app.getJournal().deleteSession('session1')
   expect(listSessionPaths(app)).toEqual([])
   expect(await app.fileSystem.readText('documents/journal/index.json')).not.toContain('Cygnus')
@@ -118,14 +118,14 @@ test.each([0, 1, 2, 3, 5, 8, 13, 21])(
     journal.deleteSession('session1')
     journal.saveEvent('session1', createEventRecord())
     journal.saveComparison('session1', createComparisonRecord())
-    await journal.flush()
+    await journal.flushWrites()
     expect(listSessionPaths(app)).toEqual([])
-    expect((await app.relaunch()).getJournal().summaries).toEqual([])
+    expect((await app.relaunchApp()).getJournal().summaries).toEqual([])
   }
 )
 
 test('a session deleted while it is being opened stays deleted', async () => {
-  const app = await (await launchWithSession()).relaunch()
+  const app = await (await launchWithSession()).relaunchApp()
   const opening = app.getJournal().openSession('session1')
   await app.getJournal().deleteSession('session1')
   expect(await opening).toBeNull()

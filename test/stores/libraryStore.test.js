@@ -4,8 +4,8 @@ import { launchJournal } from '../support/launchJournal.js'
 const TARGET_FIELDS = { name: 'Cygnus A', raDeg: 299.868, decDeg: 40.734 }
 
 async function readStoredLibrary(app) {
-  await app.getJournal().flush()
-  return (await app.relaunch()).getLibrary()
+  await app.getJournal().flushWrites()
+  return (await app.relaunchApp()).getLibrary()
 }
 
 async function launchWithDefaultBand() {
@@ -33,7 +33,7 @@ test('saveTarget replaces a target and keeps its createdAt', async () => {
 test('deleteBand clears it as the default of targets and settings', async () => {
   const { app, band } = await launchWithDefaultBand()
   await app.getLibrary().deleteBand(band.id)
-  const relaunchedApp = await app.relaunch()
+  const relaunchedApp = await app.relaunchApp()
   expect(relaunchedApp.getLibrary().targets).toMatchObject([{ defaultBandId: null }])
   expect(relaunchedApp.getSettings().settings.defaultBandId).toBe('hydrogen')
 })

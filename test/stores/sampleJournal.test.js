@@ -20,7 +20,7 @@ describe('a journal with its own data, relaunched after loadSampleJournal', () =
     firstLaunch.getLibrary().saveTarget(OWN_TARGET)
     await firstLaunch.getJournal().createSession(createSessionRecord())
     await loadSample(firstLaunch)
-    app = await firstLaunch.relaunch()
+    app = await firstLaunch.relaunchApp()
   })
 
   test('keeps its own site, target and session', () => {

@@ -74,8 +74,8 @@ describeInTimeZones(() => {
   })
 
   test('a complete cache is read after a relaunch without a request', async () => {
-    const { relaunch, cached } = await createCachedContext({ currentUT: DAYS_AFTER_SESSION_UT })
-    const context = attachSolarStore(await relaunch(), DAYS_AFTER_SESSION_UT)
+    const { relaunchApp, cached } = await createCachedContext({ currentUT: DAYS_AFTER_SESSION_UT })
+    const context = attachSolarStore(await relaunchApp(), DAYS_AFTER_SESSION_UT)
     await context.openComparison()
     expect(context.getEntry().comparison).toEqual(cached)
     expect(context.requests).toEqual([])
@@ -131,7 +131,7 @@ describeInTimeZones(() => {
     context.clock.timeMs += MS_PER_HOUR
     context.bodies.flux = flux
     await context.refreshComparison()
-    const stored = await (await context.relaunch()).getJournal().readComparison(SOLAR_SESSION_ID)
+    const stored = await (await context.relaunchApp()).getJournal().readComparison(SOLAR_SESSION_ID)
     expect(stored).toEqual({ ...context.cached, stale: true })
   })
 
@@ -204,7 +204,7 @@ describe.each([
     const finishFetch = startSuspendedRefresh(context)
     await deleteData(context)
     await finishFetch()
-    await context.getJournal().flush()
+    await context.getJournal().flushWrites()
     expect(context.store.getState().entries).toEqual({})
     expect(context.fileSystem.listPaths().join()).not.toContain(SOLAR_SESSION_ID)
   })

@@ -21,10 +21,10 @@ export async function launchJournal(fileSystem = createMemoryFileSystem()) {
   stores.journalStore = createJournalStore(stores)
   stores.backupStore = createBackupStore(stores)
 
-  await stores.settingsStore.getState().load()
-  await stores.libraryStore.getState().load()
-  await stores.journalStore.getState().load()
-  await storage.flush()
+  await stores.settingsStore.getState().loadSettings()
+  await stores.libraryStore.getState().loadLibrary()
+  await stores.journalStore.getState().loadJournal()
+  await storage.flushWrites()
 
   return {
     ...stores,
@@ -37,6 +37,6 @@ export async function launchJournal(fileSystem = createMemoryFileSystem()) {
     getSettings: stores.settingsStore.getState,
     getBackup: stores.backupStore.getState,
     getStatus: stores.storageStatusStore.getState,
-    relaunch: () => launchJournal(fileSystem.relaunch()),
+    relaunchApp: () => launchJournal(fileSystem.simulateRestart()),
   }
 }

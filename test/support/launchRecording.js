@@ -28,7 +28,7 @@ function createEmitter() {
       listener = newListener
       return () => (listener = null)
     },
-    emit: (value) => listener(value),
+    emitValue: (value) => listener(value),
   }
 }
 
@@ -40,7 +40,7 @@ async function launchStores(fileSystem, serviceOverrides) {
     clock,
     createReceiverClient: () => createReceiverClient({ WebSocket: webSocket.WebSocket, ...clock }),
     fileSystem,
-    keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+    keepAwake: { acquireLock: jest.fn(), releaseLock: jest.fn() },
     localNetwork: { requestPermission: async () => true },
     systemMotion: createEmitter(),
     ...serviceOverrides,
@@ -78,8 +78,8 @@ async function launchStores(fileSystem, serviceOverrides) {
     },
 
     /** Kills the app with no chance to save, waits `downtimeMs`, and launches it on the same files. */
-    relaunch(downtimeMs = 0) {
-      const survivingFileSystem = fileSystem.relaunch()
+    relaunchApp(downtimeMs = 0) {
+      const survivingFileSystem = fileSystem.simulateRestart()
       // Clearing the timers also resets the fake clock.
       const relaunchMs = Date.now() + downtimeMs
       jest.clearAllTimers()

@@ -20,8 +20,8 @@ export async function startNight(options) {
 
 /** Stops the session and reads it from the files after a relaunch. */
 export async function stopAndReopen(app) {
-  const sessionId = await app.getRecording().stop()
-  const journal = (await app.relaunch()).getJournal()
+  const sessionId = await app.getRecording().stopRecording()
+  const journal = (await app.relaunchApp()).getJournal()
   const spectra = await journal.readSpectra(sessionId)
   return { ...(await journal.openSession(sessionId)), spectra, summaries: journal.summaries }
 }

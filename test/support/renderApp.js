@@ -18,7 +18,7 @@ function createSubscribable() {
       listeners.add(listener)
       return () => listeners.delete(listener)
     },
-    emit: (value) => listeners.forEach((listener) => listener(value)),
+    emitValue: (value) => listeners.forEach((listener) => listener(value)),
   }
 }
 
@@ -35,7 +35,7 @@ function createServices(receiverScenario, overrides) {
     createReceiverClient: fakeReceiver.createClient,
     fakeReceiver,
     fileSystem: createMemoryFileSystem(),
-    keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+    keepAwake: { acquireLock: jest.fn(), releaseLock: jest.fn() },
     links: { openUrl: jest.fn() },
     localNetwork: { requestPermission: async () => true },
     location: createFakeLocation(),
@@ -49,7 +49,7 @@ function createServices(receiverScenario, overrides) {
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs))
 
 /** Presses the button, tab or switch with this name, then lets the writes that it started finish. */
-export async function press(name) {
+export async function pressControl(name) {
   await fireEvent.press(screen.getAllByRole(/button|tab|switch|radio|link/, { name }).at(-1))
   await advanceTime(0)
 }
@@ -83,25 +83,25 @@ async function launchApp(services) {
   await screen.findByText('Feedhorn')
 
   /** Kills the app with no chance to save, waits `downtimeMs`, and opens it on the same files. */
-  async function relaunch(downtimeMs = 0) {
-    const fileSystem = services.fileSystem.relaunch()
+  async function relaunchApp(downtimeMs = 0) {
+    const fileSystem = services.fileSystem.simulateRestart()
     await screen.unmount()
     jest.setSystemTime(Date.now() + downtimeMs)
     return launchApp({ ...services, fileSystem })
   }
 
-  return { services, stores, relaunch }
+  return { services, stores, relaunchApp }
 }
 
 /**
  * Renders the whole app on fakes and a fake clock, and waits for Home. `receiverScenario` sets the
- * fake receiver's address in Settings. `seed(stores)` fills the journal before the launch.
+ * fake receiver's address in Settings. `seedStores(stores)` fills the journal before the launch.
  */
 export async function renderApp({
   startUT = DEFAULT_START_UT,
   receiverScenario,
   settings,
-  seed,
+  seedStores,
   services: serviceOverrides,
 } = {}) {
   jest.useFakeTimers({ now: Date.parse(startUT) })
@@ -111,8 +111,8 @@ export async function renderApp({
   await loadStores(stores)
   const receiverUrl = receiverScenario ? FAKE_RECEIVER_URL : ''
   await stores.settingsStore.getState().updateSettings({ receiverUrl, ...settings })
-  await seed?.(stores)
-  await stores.journalStore.getState().flush()
+  await seedStores?.(stores)
+  await stores.journalStore.getState().flushWrites()
   stores.recordingStore.getState().dispose()
 
   return launchApp(services)

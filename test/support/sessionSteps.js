@@ -1,8 +1,8 @@
-import { press, typeText } from './renderApp.js'
+import { pressControl, typeText } from './renderApp.js'
 
 export async function fillOrionForm() {
-  await press('New session')
-  await press('Hydrogen Survey')
+  await pressControl('New session')
+  await pressControl('Hydrogen Survey')
   await typeText('RA (J2000)', '05:35:17')
   await typeText('Dec (J2000)', '−05:23:28')
 }
@@ -10,13 +10,13 @@ export async function fillOrionForm() {
 /** Goes from Home to Live with a hydrogen survey of Orion. */
 export async function startOrionSession() {
   await fillOrionForm()
-  await press('Start')
+  await pressControl('Start')
 }
 
 /** Goes from Live to Session Detail. */
 export async function stopSession() {
-  await press('Stop')
-  await press('Stop session')
+  await pressControl('Stop')
+  await pressControl('Stop session')
 }
 
 /** The record of the newest session. */

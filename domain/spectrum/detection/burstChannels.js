@@ -71,7 +71,7 @@ function accumulateFrame(hop, powerDb) {
 }
 
 /**
- * A step lasts one second or one sweep, whichever is longer. `addFrame` and `flush` return the
+ * A step lasts one second or one sweep, whichever is longer. `addFrame` and `flushStep` return the
  * step that they complete, or null: `{ layout, levelsDb, startMs, endMs }`, where `levelsDb` is
  * NaN for a channel without data. The first step of a tuning only establishes its `layout`.
  */
@@ -81,7 +81,7 @@ export function createChannelAverager(initialMasks) {
   let layout = null
   let startMs = null
 
-  function flush(endMs) {
+  function flushStep(endMs) {
     const hops = [...hopsByGrid.values()]
     hopsByGrid.clear()
     if (hops.length === 0) return null
@@ -102,7 +102,7 @@ export function createChannelAverager(initialMasks) {
   function addFrame(frame, timeMs) {
     const gridKey = `${frame.startMHz} ${frame.stepMHz} ${frame.binCount}`
     const durationMs = hopsByGrid.has(gridKey) || isNearFirstHop(frame) ? MIN_STEP_MS : MAX_STEP_MS
-    const completedStep = timeMs - startMs >= durationMs ? flush(timeMs) : null
+    const completedStep = timeMs - startMs >= durationMs ? flushStep(timeMs) : null
     if (hopsByGrid.size === 0) startMs = timeMs
     if (!hopsByGrid.has(gridKey)) hopsByGrid.set(gridKey, createHop(frame, layout))
     accumulateFrame(hopsByGrid.get(gridKey), frame.powerDb)
@@ -113,5 +113,5 @@ export function createChannelAverager(initialMasks) {
     masks = nextMasks
   }
 
-  return { addFrame, flush, setMasks }
+  return { addFrame, flushStep, setMasks }
 }

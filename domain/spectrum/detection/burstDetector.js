@@ -10,10 +10,10 @@ const MAX_FRAME_GAP_MS = 120_000
 const LAST_FRAME_MS = 1000
 
 /**
- * `addFrame(frame, timeMs)` and `finish(timeMs)` return a list, usually empty, of
+ * `addFrame(frame, timeMs)` and `finishBursts(timeMs)` return a list, usually empty, of
  * `{ type: 'start' | 'update' | 'end' | 'withdraw', burst }`, where `burst` is
  * `{ id, startMs, endMs, minMHz, maxMHz, strengthDb }`. Frames are already trimmed to the span.
- * After `finish`, the next frame starts a new background.
+ * After `finishBursts`, the next frame starts a new background.
  */
 export function createBurstDetector({ masks }) {
   const averager = createChannelAverager(masks)
@@ -26,24 +26,27 @@ export function createBurstDetector({ masks }) {
   function trackStep(step) {
     if (step === null) return []
     if (tracker?.layout === step.layout) return tracker.addStep(step)
-    const changes = tracker?.finish(step.startMs) ?? []
+    const changes = tracker?.finishBursts(step.startMs) ?? []
     tracker = createBurstTracker(step.layout, createBurstId)
     return [...changes, ...tracker.addStep(step)]
   }
 
-  function finish(timeMs) {
+  function finishBursts(timeMs) {
     const endMs = Math.max(lastFrameMs, Math.min(timeMs, lastFrameMs + LAST_FRAME_MS))
-    const changes = [...trackStep(averager.flush(endMs)), ...(tracker?.finish(endMs) ?? [])]
+    const changes = [
+      ...trackStep(averager.flushStep(endMs)),
+      ...(tracker?.finishBursts(endMs) ?? []),
+    ]
     tracker = null
     return changes
   }
 
   function addFrame(frame, timeMs) {
     const isContinuous = timeMs >= lastFrameMs && timeMs - lastFrameMs <= MAX_FRAME_GAP_MS
-    const changes = isContinuous ? [] : finish(timeMs)
+    const changes = isContinuous ? [] : finishBursts(timeMs)
     lastFrameMs = timeMs
     return changes.concat(trackStep(averager.addFrame(frame, timeMs)))
   }
 
-  return { addFrame, finish, setMasks: averager.setMasks }
+  return { addFrame, finishBursts, setMasks: averager.setMasks }
 }

@@ -32,7 +32,7 @@ function getSettleMs(rise) {
   return rise.isAbrupt && rise.id === null ? SETTLE_MS.afterJump : SETTLE_MS.atMaximum
 }
 
-/** Tracks the steps of one channel layout. `addStep` and `finish` return a list of changes. */
+/** Tracks the steps of one channel layout. `addStep` and `finishBursts` return a list of changes. */
 export function createBurstTracker(layout, createBurstId) {
   const background = createBackground(layout)
   const changes = []
@@ -116,11 +116,11 @@ export function createBurstTracker(layout, createBurstId) {
     return changes.splice(0)
   }
 
-  function finish(timeMs) {
+  function finishBursts(timeMs) {
     if (rise?.isAbrupt && isSteady(rise, timeMs) && !hasPeaked(rise)) closeRise('withdraw')
     else if (rise) closeRise('end')
     return changes.splice(0)
   }
 
-  return { layout, addStep, finish }
+  return { layout, addStep, finishBursts }
 }

@@ -3,7 +3,7 @@
 import { HYDROGEN_LINE } from '../lineTable.js'
 
 /** Less than the narrowest Galactic hydrogen line (40 kHz). */
-export const MAX_MASK_WIDTH_MHZ = 0.03
+const MAX_MASK_WIDTH_MHZ = 0.03
 // With this much unmasked spectrum between masks, any line keeps a sample near its peak.
 const MIN_MASK_GAP_MHZ = 0.03
 // Galactic rotation shifts the line by less than this, so elsewhere masks may adjoin.

@@ -13,7 +13,7 @@ export function BackupFailureSheet({ onExport }) {
   const { t } = useTranslation('backup')
   const failure = useBackupStore((state) => state.failure)
   const pickBackup = useBackupStore((state) => state.pickBackup)
-  const dismiss = useBackupStore((state) => state.dismiss)
+  const dismissOperation = useBackupStore((state) => state.dismissOperation)
   if (!failure) return null
 
   const { errorCode, details } = failure
@@ -25,7 +25,7 @@ export function BackupFailureSheet({ onExport }) {
       : t(`errors.${errorCode}`, { ...details, ...LIMITS })
 
   function retryOperation() {
-    dismiss()
+    dismissOperation()
     if (isExport) onExport()
     else pickBackup()
   }
@@ -34,13 +34,13 @@ export function BackupFailureSheet({ onExport }) {
     <Sheet
       isVisible
       title={t(`failure.${phase}.title`)}
-      onClose={dismiss}
+      onClose={dismissOperation}
       footer={
         <>
           <Button
             variant="secondary"
             label={t(phase === 'deleting' ? 'common:done' : 'common:cancel')}
-            onPress={dismiss}
+            onPress={dismissOperation}
             className="flex-1"
           />
           {phase !== 'deleting' && (

@@ -11,7 +11,7 @@ export function BackupOutcomeSheet() {
   const { t } = useTranslation('backup')
   const phase = useBackupStore((state) => state.phase)
   const sessionCounts = useBackupStore((state) => state.sessionCounts)
-  const dismiss = useBackupStore((state) => state.dismiss)
+  const dismissOperation = useBackupStore((state) => state.dismissOperation)
   if (!['restored', 'deleted'].includes(phase)) return null
 
   const counts = Object.entries(sessionCounts ?? {}).map(([outcome, count]) => ({
@@ -22,8 +22,8 @@ export function BackupOutcomeSheet() {
     <Sheet
       isVisible
       title={t(`${phase}.title`)}
-      onClose={dismiss}
-      footer={<Button label={t('common:done')} onPress={dismiss} className="flex-1" />}
+      onClose={dismissOperation}
+      footer={<Button label={t('common:done')} onPress={dismissOperation} className="flex-1" />}
     >
       <AppText color="secondary">{t(`${phase}.message`)}</AppText>
       {counts.length > 0 && <CountTiles counts={counts} />}

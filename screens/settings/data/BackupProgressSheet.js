@@ -23,7 +23,7 @@ function BackupProgress({ label }) {
 export function BackupProgressSheet() {
   const { t } = useTranslation('backup')
   const phase = useBackupStore((state) => state.phase)
-  const dismiss = useBackupStore((state) => state.dismiss)
+  const dismissOperation = useBackupStore((state) => state.dismissOperation)
   if (!['exporting', 'checking', 'restoring'].includes(phase)) return null
 
   const title = t(`progress.${phase}.title`)
@@ -37,7 +37,7 @@ export function BackupProgressSheet() {
           <Button
             variant="secondary"
             label={t('common:cancel')}
-            onPress={dismiss}
+            onPress={dismissOperation}
             className="flex-1"
           />
         )

@@ -26,7 +26,7 @@ export function RestorePreviewSheet() {
   const { t } = useTranslation('backup')
   const preview = useBackupStore((state) => (state.phase === 'preview' ? state.preview : null))
   const confirmRestore = useBackupStore((state) => state.confirmRestore)
-  const dismiss = useBackupStore((state) => state.dismiss)
+  const dismissOperation = useBackupStore((state) => state.dismissOperation)
   if (!preview) return null
 
   const { createdUT, sessionCount, newSessionCount, firstStartUT, lastStartUT } = preview
@@ -37,7 +37,7 @@ export function RestorePreviewSheet() {
       message={t('preview.created', { date: formatDate(createdUT), time: formatTime(createdUT) })}
       confirmLabel={t('preview.confirm')}
       onConfirm={confirmRestore}
-      onClose={dismiss}
+      onClose={dismissOperation}
     >
       <CountTiles
         counts={[

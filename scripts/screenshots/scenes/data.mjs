@@ -6,7 +6,7 @@ const JOURNAL_DIRECTORY = 'documents/journal'
 
 async function openDataSection(app) {
   await loadSampleJournal(app)
-  await app.navigate('Settings')
+  await app.openRoute('Settings')
   await app.scrollToText('Delete all data')
 }
 
@@ -18,14 +18,14 @@ async function exportZip(app) {
 
 async function pickZip(app, buffer) {
   const fileChooser = app.page.waitForEvent('filechooser')
-  await app.press('Restore from backup')
+  await app.pressControl('Restore from backup')
   await (await fileChooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer })
 }
 
 async function deleteAllData(app) {
-  await app.press('Delete all data')
-  await app.type('Type DELETE to confirm', 'DELETE')
-  await app.press('Delete all')
+  await app.pressControl('Delete all data')
+  await app.typeText('Type DELETE to confirm', 'DELETE')
+  await app.pressControl('Delete all')
   await app.waitForText('All data deleted')
 }
 
@@ -33,7 +33,7 @@ async function openRestorePreview(app) {
   await openDataSection(app)
   const zipBuffer = await exportZip(app)
   await deleteAllData(app)
-  await app.press('Done')
+  await app.pressControl('Done')
   await pickZip(app, zipBuffer)
   await app.waitForText('Restore this backup?')
 }
@@ -50,13 +50,13 @@ async function relaunchWithFiles(app, textsByName) {
   await loadSampleJournal(app)
   await app.runInApp(
     async ({ fileSystem, stores }, { directory, files }) => {
-      await stores.journalStore.getState().flush()
+      await stores.journalStore.getState().flushWrites()
       for (const [name, text] of files)
         await fileSystem.writeFile(`${directory}/${name}.json`, text)
     },
     { directory: JOURNAL_DIRECTORY, files: Object.entries(textsByName) }
   )
-  await app.load()
+  await app.loadPage()
 }
 
 const DAMAGED_FILES = { index: '', targets: '{"', 'sessions/sample-solar/events': '' }
@@ -64,7 +64,7 @@ const DAMAGED_FILES = { index: '', targets: '{"', 'sessions/sample-solar/events'
 export default [
   {
     name: 'data-export-progress',
-    async run(app) {
+    async setUpScene(app) {
       await openDataSection(app)
       // The export stalls at its twentieth entry.
       await app.runInApp(({ fileSystem }) => {
@@ -77,26 +77,26 @@ export default [
   },
   {
     name: 'data-export-failed',
-    async run(app) {
+    async setUpScene(app) {
       await openDataSection(app)
-      await app.runInApp(({ stores }) => stores.journalStore.getState().flush())
+      await app.runInApp(({ stores }) => stores.journalStore.getState().flushWrites())
       await makeDiskFull(app)
       await app.page.getByText('Export local data').click()
       await app.waitForText('Export failed')
     },
   },
-  { name: 'data-restore-preview', isScreen: true, run: openRestorePreview },
+  { name: 'data-restore-preview', isScreen: true, setUpScene: openRestorePreview },
   {
     name: 'data-restore-done',
-    async run(app) {
+    async setUpScene(app) {
       await openRestorePreview(app)
-      await app.press('Restore')
+      await app.pressControl('Restore')
       await app.waitForText('Backup restored')
     },
   },
   {
     name: 'data-restore-refused',
-    async run(app) {
+    async setUpScene(app) {
       await openDataSection(app)
       await pickZip(app, (await exportZip(app)).subarray(0, 5000))
       await app.waitForText('This file cannot be restored')
@@ -105,15 +105,15 @@ export default [
   {
     name: 'data-delete-confirm',
     isScreen: true,
-    async run(app) {
+    async setUpScene(app) {
       await openDataSection(app)
-      await app.press('Delete all data')
-      await app.type('Type DELETE to confirm', 'DELETE')
+      await app.pressControl('Delete all data')
+      await app.typeText('Type DELETE to confirm', 'DELETE')
     },
   },
   {
     name: 'data-delete-done',
-    async run(app) {
+    async setUpScene(app) {
       await openDataSection(app)
       await deleteAllData(app)
     },
@@ -121,7 +121,7 @@ export default [
   {
     name: 'data-notice-failed-write',
     isScreen: true,
-    async run(app) {
+    async setUpScene(app) {
       await loadSampleJournal(app)
       await makeDiskFull(app)
       await app.runInApp(({ stores }) =>
@@ -130,19 +130,19 @@ export default [
       await app.waitForText('Changes not saved yet')
     },
   },
-  { name: 'data-notice-damaged', run: (app) => relaunchWithFiles(app, DAMAGED_FILES) },
+  { name: 'data-notice-damaged', setUpScene: (app) => relaunchWithFiles(app, DAMAGED_FILES) },
   {
     name: 'data-report-damaged',
-    async run(app) {
+    async setUpScene(app) {
       await relaunchWithFiles(app, DAMAGED_FILES)
-      await app.press('Details')
+      await app.pressControl('Details')
     },
   },
   {
     name: 'data-report-newer-format',
-    async run(app) {
+    async setUpScene(app) {
       await relaunchWithFiles(app, { targets: '{"formatVersion":2}' })
-      await app.press('Details')
+      await app.pressControl('Details')
     },
   },
 ].map((scene) => ({ options: SAMPLE_OPTIONS, ...scene }))

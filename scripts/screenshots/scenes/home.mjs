@@ -4,17 +4,17 @@ import { startHydrogenSession, stopSession } from '../startSession.mjs'
 const FRESH_INSTALL = { ...SAMPLE_OPTIONS, settings: { receiverUrl: '' } }
 
 export default [
-  { name: 'home-empty', isScreen: true, options: FRESH_INSTALL, run() {} },
-  { name: 'home-full', isScreen: true, options: SAMPLE_OPTIONS, run: loadSampleJournal },
+  { name: 'home-empty', isScreen: true, options: FRESH_INSTALL, setUpScene() {} },
+  { name: 'home-full', isScreen: true, options: SAMPLE_OPTIONS, setUpScene: loadSampleJournal },
   {
     name: 'home-interference',
     options: SAMPLE_OPTIONS,
-    async run(app) {
+    async setUpScene(app) {
       await app.runInApp(({ fakeReceiver }) => fakeReceiver.setPointingAtGround(true))
       await startHydrogenSession(app)
       await app.waitForText('floor')
       await stopSession(app)
-      await app.press('Back')
+      await app.pressControl('Back')
     },
   },
 ]

@@ -12,18 +12,18 @@ const LONG_NAME_SESSION = {
 
 async function openSampleJournal(app) {
   await loadSampleJournal(app)
-  await app.press('Journal')
+  await app.pressControl('Journal')
 }
 
 const typeQuery = (app, query) => app.page.getByRole('searchbox').fill(query)
 
 export default [
-  { name: 'journal-empty', isScreen: true, run: (app) => app.press('Journal') },
-  { name: 'journal-full', isScreen: true, options: SAMPLE_OPTIONS, run: openSampleJournal },
+  { name: 'journal-empty', isScreen: true, setUpScene: (app) => app.pressControl('Journal') },
+  { name: 'journal-full', isScreen: true, options: SAMPLE_OPTIONS, setUpScene: openSampleJournal },
   {
     name: 'journal-in-progress',
     options: SAMPLE_OPTIONS,
-    async run(app) {
+    async setUpScene(app) {
       await openSampleJournal(app)
       await app.runInApp(
         ({ stores }, fields) => stores.recordingStore.getState().startSession(fields),
@@ -34,28 +34,28 @@ export default [
   {
     name: 'journal-search',
     options: SAMPLE_OPTIONS,
-    async run(app) {
+    async setUpScene(app) {
       await openSampleJournal(app)
       await typeQuery(app, 'arm')
-      await app.press('Hydrogen Survey')
+      await app.pressControl('Hydrogen Survey')
     },
   },
   {
     name: 'journal-no-results',
     isScreen: true,
     options: SAMPLE_OPTIONS,
-    async run(app) {
+    async setUpScene(app) {
       await openSampleJournal(app)
-      await app.press('Solar')
+      await app.pressControl('Solar')
       await typeQuery(app, 'pulsar')
     },
   },
   {
     name: 'journal-large',
     options: SAMPLE_OPTIONS,
-    async run(app) {
+    async setUpScene(app) {
       await loadLargeJournal(app)
-      await app.press('Journal')
+      await app.pressControl('Journal')
       await app.page.mouse.move(200, 500)
       await app.page.mouse.wheel(0, 600)
     },

@@ -13,33 +13,33 @@ async function startReceiving(app, name) {
 
 const createSheetScene = (name, buttonLabel) => ({
   name,
-  async run(app) {
+  async setUpScene(app) {
     await startReceiving(app)
-    await app.press(buttonLabel)
+    await app.pressControl(buttonLabel)
   },
 })
 
 const scenes = [
-  { name: 'live-recording', isScreen: true, run: (app) => startReceiving(app, LONG_NAME) },
+  { name: 'live-recording', isScreen: true, setUpScene: (app) => startReceiving(app, LONG_NAME) },
   {
     name: 'live-paused',
     isScreen: true,
-    async run(app) {
+    async setUpScene(app) {
       await startReceiving(app)
-      await app.press('Pause')
+      await app.pressControl('Pause')
     },
   },
   {
     name: 'live-waiting',
     isScreen: true,
-    async run(app) {
+    async setUpScene(app) {
       await setReceiverScenario(app, 'refused')
       await startHydrogenSession(app)
     },
   },
   {
     name: 'live-waiting-banner',
-    async run(app) {
+    async setUpScene(app) {
       await startReceiving(app)
       await setReceiverScenario(app, 'silent')
       await app.waitForText('Waiting for receiver…')
@@ -48,14 +48,14 @@ const scenes = [
   {
     name: 'live-no-receiver',
     options: { settings: { receiverUrl: '' } },
-    run: (app) => startHydrogenSession(app),
+    setUpScene: (app) => startHydrogenSession(app),
   },
   {
     name: 'live-outside-span',
-    async run(app) {
+    async setUpScene(app) {
       await fillHydrogenForm(app)
-      await app.press('Jupiter Decametric')
-      await app.press('Start')
+      await app.pressControl('Jupiter Decametric')
+      await app.pressControl('Start')
       await app.waitForText('Receiver is outside the band')
     },
   },
@@ -65,7 +65,7 @@ const scenes = [
   createSheetScene('live-stop', 'Stop'),
   {
     name: 'live-absence',
-    async run(app) {
+    async setUpScene(app) {
       await startReceiving(app)
       await app.runInApp(({ stores: { deviceStore }, clock }) => {
         deviceStore.setState({ isAppActive: false })
@@ -77,9 +77,9 @@ const scenes = [
   },
   {
     name: 'home-session-in-progress',
-    async run(app) {
+    async setUpScene(app) {
       await startReceiving(app, LONG_NAME)
-      await app.press('Back')
+      await app.pressControl('Back')
     },
   },
 ]

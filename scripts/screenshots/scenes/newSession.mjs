@@ -4,60 +4,60 @@ const scenes = [
   {
     name: 'new-session-empty',
     options: { settings: { receiverUrl: '' } },
-    run: (app) => app.press('New session'),
+    setUpScene: (app) => app.pressControl('New session'),
   },
-  { name: 'new-session-hydrogen', isScreen: true, run: (app) => fillHydrogenForm(app) },
+  { name: 'new-session-hydrogen', isScreen: true, setUpScene: (app) => fillHydrogenForm(app) },
   {
     name: 'new-session-errors',
-    async run(app) {
-      await app.press('New session')
-      await app.type('Name', 'Aquila arm')
-      await app.type('RA (J2000)', '19:23:22')
-      await app.type('Dec (J2000)', '+95:00:00')
-      await app.type('Min MHz', '900')
-      await app.type('Max MHz', '800')
+    async setUpScene(app) {
+      await app.pressControl('New session')
+      await app.typeText('Name', 'Aquila arm')
+      await app.typeText('RA (J2000)', '19:23:22')
+      await app.typeText('Dec (J2000)', '+95:00:00')
+      await app.typeText('Min MHz', '900')
+      await app.typeText('Max MHz', '800')
     },
   },
   {
     name: 'new-session-jupiter',
-    async run(app) {
-      await app.press('New session')
-      await app.press('Planetary')
+    async setUpScene(app) {
+      await app.pressControl('New session')
+      await app.pressControl('Planetary')
       await app.scrollToText('Use its range')
     },
   },
   {
     name: 'new-session-drift',
-    async run(app) {
+    async setUpScene(app) {
       await setReceiverScenario(app, 'refused')
-      await app.press('New session')
-      await app.press('Hydrogen Survey')
-      await app.press('Az / El (drift)')
-      await app.type('Azimuth (°)', '180')
-      await app.type('Elevation (°)', '82')
+      await app.pressControl('New session')
+      await app.pressControl('Hydrogen Survey')
+      await app.pressControl('Az / El (drift)')
+      await app.typeText('Azimuth (°)', '180')
+      await app.typeText('Elevation (°)', '82')
     },
   },
   {
     name: 'new-session-saved-targets',
-    async run(app) {
+    async setUpScene(app) {
       await fillHydrogenForm(app)
-      await app.press('Save as target')
-      await app.press('Saved targets')
+      await app.pressControl('Save as target')
+      await app.pressControl('Saved targets')
     },
   },
   {
     name: 'new-session-save-band',
-    async run(app) {
-      await app.press('New session')
-      await app.type('Min MHz', '1419')
-      await app.press('Save as band')
+    async setUpScene(app) {
+      await app.pressControl('New session')
+      await app.typeText('Min MHz', '1419')
+      await app.pressControl('Save as band')
     },
   },
   {
     name: 'new-session-discard',
-    async run(app) {
+    async setUpScene(app) {
       await fillHydrogenForm(app)
-      await app.press('Back')
+      await app.pressControl('Back')
     },
   },
 ]

@@ -30,7 +30,7 @@ async function playSession(app, server, fields, frames) {
   await server.playFrames(app, frames.slice(0, middleIndex))
   await app.runInApp(({ stores }) => stores.recordingStore.getState().markEvent())
   await server.playFrames(app, frames.slice(middleIndex))
-  await app.navigate('Live')
+  await app.openRoute('Live')
   await findPlot(app, /^Waterfall/).waitFor()
 }
 
@@ -48,7 +48,7 @@ function createLiveScene(name, options, finishScene) {
   return {
     name: `plot-live-${name}`,
     isScreen,
-    async run(app) {
+    async setUpScene(app) {
       const server = await startFrameServer()
       const frames = generateFrames()
       await playSession(app, server, fields, frames)
@@ -67,10 +67,10 @@ function createStoredScene(name, { recordSession, isScreen }, finishScene) {
   return {
     name: `plot-stored-${name}`,
     isScreen,
-    async run(app) {
+    async setUpScene(app) {
       const recording = recordSession()
       await app.runInApp(saveRecording, recording)
-      await app.navigate('SessionDetail', { sessionId: recording.session.id })
+      await app.openRoute('SessionDetail', { sessionId: recording.session.id })
       await app.findControl('Waterfall').waitFor()
       await finishScene?.(app)
     },
@@ -84,52 +84,52 @@ const generateSpikeFrames = () =>
     .map(({ t }) => generateSpikeFrame(Date.parse(t)))
 
 async function ignoreSpike(app) {
-  await app.press(/^H I · 1420\.00/)
-  await app.press('Ignore')
+  await app.pressControl(/^H I · 1420\.00/)
+  await app.pressControl('Ignore')
 }
 
 const scenes = [
   createLiveScene('full-span', {}),
-  createLiveScene('line', { isScreen: true }, (app) => app.press(LINE_CARD)),
+  createLiveScene('line', { isScreen: true }, (app) => app.pressControl(LINE_CARD)),
   createLiveScene('cursor', {}, async (app) => {
-    await app.press('Fit')
+    await app.pressControl('Fit')
     await touchPlot(app, /^Live spectrum/, 0.66)
   }),
   createLiveScene('smoothing', {}, async (app) => {
-    await app.press(LINE_CARD)
-    await app.press(/^Smooth/)
+    await app.pressControl(LINE_CARD)
+    await app.pressControl(/^Smooth/)
   }),
   createLiveScene('ignored', {}, ignoreSpike),
   createLiveScene('ignored-list', {}, async (app) => {
     await ignoreSpike(app)
-    await app.press('Ignored (1)')
+    await app.pressControl('Ignored (1)')
   }),
-  createLiveScene('drift', { fields: DRIFT_FIELDS }, (app) => app.press(LINE_CARD)),
+  createLiveScene('drift', { fields: DRIFT_FIELDS }, (app) => app.pressControl(LINE_CARD)),
   createLiveScene('wide-bins', { generateFrames: generateSpikeFrames, isScreen: true }),
   createLiveScene('burst', { ...solar, isScreen: true }),
-  createLiveScene('power', solar, (app) => app.press('Power')),
+  createLiveScene('power', solar, (app) => app.pressControl('Power')),
 
   createStoredScene('peak-hold', { recordSession: recordHydrogenSession }),
   createStoredScene('average', { recordSession: recordHydrogenSession }, async (app) => {
-    await app.press('Average')
+    await app.pressControl('Average')
     await touchPlot(app, /^Average spectrum/, 0.55)
   }),
   createStoredScene('burst', { recordSession: recordSolarSession }, (app) =>
-    app.press('Waterfall')
+    app.pressControl('Waterfall')
   ),
   createStoredScene('drift-average', { recordSession: recordDriftScan }, (app) =>
-    app.press('Average')
+    app.pressControl('Average')
   ),
   createStoredScene(
     'drift-time',
     { recordSession: recordDriftScan, isScreen: true },
     async (app) => {
-      await app.press('Waterfall')
+      await app.pressControl('Waterfall')
       await touchPlot(app, /^Waterfall/, 0.5)
     }
   ),
   createStoredScene('drift-power', { recordSession: recordDriftScan }, async (app) => {
-    await app.press('Power')
+    await app.pressControl('Power')
     await touchPlot(app, /^Power/, 0.4)
   }),
 ]

@@ -4,30 +4,30 @@ export default [
   {
     name: 'receiver-empty',
     options: NO_RECEIVER,
-    run: (app) => app.press('Connect a receiver'),
+    setUpScene: (app) => app.pressControl('Connect a receiver'),
   },
   {
     name: 'receiver-invalid',
     options: NO_RECEIVER,
-    async run(app) {
-      await app.press('Connect a receiver')
-      await app.type('Address', 'localhost:87650')
-      await app.press('Connect')
+    async setUpScene(app) {
+      await app.pressControl('Connect a receiver')
+      await app.typeText('Address', 'localhost:87650')
+      await app.pressControl('Connect')
     },
   },
   {
     name: 'receiver-sending',
     isScreen: true,
-    async run(app) {
-      await app.navigate('Receiver')
+    async setUpScene(app) {
+      await app.openRoute('Receiver')
       await app.waitForText('/s')
     },
   },
   {
     name: 'receiver-no-answer',
-    async run(app) {
+    async setUpScene(app) {
       await app.runInApp(({ fakeReceiver }) => fakeReceiver.setScenario('refused'))
-      await app.navigate('Receiver')
+      await app.openRoute('Receiver')
       await app.waitForText('No answer yet')
     },
   },

@@ -3,34 +3,34 @@ import { LONG_NAME, NIGHT_OPTIONS, startHydrogenSession, stopSession } from '../
 async function recordSession(app, name) {
   await startHydrogenSession(app, name)
   await app.waitForText('floor')
-  await app.press('Mark Event')
-  await app.type('Label (optional)', 'Re-centred the feed')
-  await app.press('Done')
+  await app.pressControl('Mark Event')
+  await app.typeText('Label (optional)', 'Re-centred the feed')
+  await app.pressControl('Done')
   await stopSession(app)
 }
 
 const createSheetScene = (name, buttonLabel) => ({
   name,
-  async run(app) {
+  async setUpScene(app) {
     await recordSession(app)
-    await app.press(buttonLabel)
+    await app.pressControl(buttonLabel)
   },
 })
 
 const scenes = [
-  { name: 'detail-long-name', isScreen: true, run: (app) => recordSession(app, LONG_NAME) },
+  { name: 'detail-long-name', isScreen: true, setUpScene: (app) => recordSession(app, LONG_NAME) },
   {
     name: 'detail-notes',
-    async run(app) {
+    async setUpScene(app) {
       await recordSession(app)
-      await app.type('Observation notes', 'Three components, the outer arm near −55 km/s.')
+      await app.typeText('Observation notes', 'Three components, the outer arm near −55 km/s.')
       await app.scrollToText('Observation notes')
     },
   },
   {
     name: 'detail-log-only',
     options: { settings: { receiverUrl: '' } },
-    async run(app) {
+    async setUpScene(app) {
       await startHydrogenSession(app)
       await stopSession(app)
     },

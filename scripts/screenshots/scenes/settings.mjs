@@ -17,13 +17,13 @@ async function openOwnBands(app) {
     ({ stores }, bands) => bands.forEach((band) => stores.libraryStore.getState().saveBand(band)),
     OWN_BANDS
   )
-  await app.navigate('Bands')
-  await app.press(OWN_BANDS[1].name)
+  await app.openRoute('Bands')
+  await app.pressControl(OWN_BANDS[1].name)
 }
 
 async function openBandForm(app) {
-  await app.navigate('Bands')
-  await app.press('Add a band')
+  await app.openRoute('Bands')
+  await app.pressControl('Add a band')
 }
 
 export default [
@@ -31,52 +31,52 @@ export default [
     name: 'settings-main',
     isScreen: true,
     options: CONFIGURED,
-    run: (app) => app.press('Settings'),
+    setUpScene: (app) => app.pressControl('Settings'),
   },
   {
     name: 'settings-fresh',
     options: { settings: { receiverUrl: '' } },
-    run: (app) => app.press('Settings'),
+    setUpScene: (app) => app.pressControl('Settings'),
   },
   {
     name: 'settings-long-values',
     isScreen: true,
     options: CONFIGURED,
-    async run(app) {
+    async setUpScene(app) {
       await app.page.emulateMedia({ reducedMotion: 'reduce' })
       await openOwnBands(app)
-      await app.press('Back')
-      await app.press('Settings')
+      await app.pressControl('Back')
+      await app.pressControl('Settings')
       await app.waitForText('Turned on in your phone’s settings')
     },
   },
   {
     name: 'settings-masks',
     options: CONFIGURED,
-    async run(app) {
+    async setUpScene(app) {
       await app.runInApp(({ stores }) =>
         stores.libraryStore.getState().addMask({ centerMHz: 1420.004, widthMHz: 0.03 })
       )
-      await app.press('Settings')
+      await app.pressControl('Settings')
       await app.page.getByText('Ignored frequencies').click()
     },
   },
-  { name: 'bands-built-in', run: (app) => app.navigate('Bands') },
-  { name: 'bands-own', isScreen: true, run: openOwnBands },
+  { name: 'bands-built-in', setUpScene: (app) => app.openRoute('Bands') },
+  { name: 'bands-own', isScreen: true, setUpScene: openOwnBands },
   {
     name: 'bands-add-invalid',
-    async run(app) {
+    async setUpScene(app) {
       await openBandForm(app)
-      await app.type('Min MHz', '900')
-      await app.type('Max MHz', '800')
-      await app.press('Save band')
+      await app.typeText('Min MHz', '900')
+      await app.typeText('Max MHz', '800')
+      await app.pressControl('Save band')
     },
   },
   {
     name: 'bands-delete',
-    async run(app) {
+    async setUpScene(app) {
       await openOwnBands(app)
-      await app.press(`Delete ${OWN_BANDS[1].name}`)
+      await app.pressControl(`Delete ${OWN_BANDS[1].name}`)
     },
   },
 ]

@@ -38,7 +38,7 @@ function saveTargets(app, targets) {
 
 async function openTargets(app, targets = TARGETS) {
   await saveTargets(app, targets)
-  await app.press('Targets')
+  await app.pressControl('Targets')
 }
 
 async function swipeRow(app, name) {
@@ -49,8 +49,13 @@ async function swipeRow(app, name) {
   await app.page.mouse.up()
 }
 
-const createScene = (name, options, run) => ({ name, options, run })
-const createScreenScene = (name, options, run) => ({ name, options, run, isScreen: true })
+const createScene = (name, options, setUpScene) => ({ name, options, setUpScene })
+const createScreenScene = (name, options, setUpScene) => ({
+  name,
+  options,
+  setUpScene,
+  isScreen: true,
+})
 
 export default [
   createScreenScene('sky-now', WITH_SITE, (app) => saveTargets(app, TARGETS)),
@@ -66,49 +71,49 @@ export default [
   }),
   createScreenScene('targets-sheet', WITH_SITE, async (app) => {
     await openTargets(app)
-    await app.press(/^Aquila arm/)
+    await app.pressControl(/^Aquila arm/)
   }),
   createScene('targets-sheet-never-rises', WITH_SITE, async (app) => {
     await openTargets(app, LONG_NAMED_TARGETS)
-    await app.press(/^Large Magellanic/)
+    await app.pressControl(/^Large Magellanic/)
   }),
   createScene('targets-sheet-during-session', WITH_SITE, async (app) => {
-    await app.press('New session')
-    await app.press('Solar')
-    await app.press('Start')
-    await app.press('Back')
+    await app.pressControl('New session')
+    await app.pressControl('Solar')
+    await app.pressControl('Start')
+    await app.pressControl('Back')
     await openTargets(app)
-    await app.press(/^Orion Nebula/)
+    await app.pressControl(/^Orion Nebula/)
   }),
   createScene('targets-undo', WITH_SITE, async (app) => {
     await openTargets(app)
-    await app.press(/^Aquila arm/)
-    await app.press('Delete target')
+    await app.pressControl(/^Aquila arm/)
+    await app.pressControl('Delete target')
   }),
   createScreenScene('targets-form', WITH_SITE, async (app) => {
     await openTargets(app)
-    await app.press(/^Orion Nebula/)
-    await app.press('Edit')
+    await app.pressControl(/^Orion Nebula/)
+    await app.pressControl('Edit')
   }),
   createScene('targets-form-errors', WITH_SITE, async (app) => {
-    await app.navigate('TargetForm')
-    await app.type('RA (J2000)', '5.59')
-    await app.type('Dec (J2000)', '+95:00:00')
-    await app.press('Save target')
+    await app.openRoute('TargetForm')
+    await app.typeText('RA (J2000)', '5.59')
+    await app.typeText('Dec (J2000)', '+95:00:00')
+    await app.pressControl('Save target')
   }),
 
-  createScene('site-empty', WITHOUT_SITE, (app) => app.navigate('Site')),
-  createScreenScene('site-saved', WITH_SITE, (app) => app.navigate('Site')),
+  createScene('site-empty', WITHOUT_SITE, (app) => app.openRoute('Site')),
+  createScreenScene('site-saved', WITH_SITE, (app) => app.openRoute('Site')),
   createScene('site-remove', WITH_SITE, async (app) => {
-    await app.navigate('Site')
-    await app.press('Remove site')
+    await app.openRoute('Site')
+    await app.pressControl('Remove site')
   }),
   createScene('site-locating', WITHOUT_SITE, async (app) => {
     await app.runInApp(({ location }) => {
       location.getCurrentSite = () => new Promise(() => {})
     })
-    await app.navigate('Site')
-    await app.press('Use my location')
+    await app.openRoute('Site')
+    await app.pressControl('Use my location')
   }),
   ...['permissionDenied', 'locationOff', 'timeout'].map((errorCode) =>
     createScene(`site-error-${errorCode}`, WITHOUT_SITE, async (app) => {
@@ -118,8 +123,8 @@ export default [
         },
         { errorCode }
       )
-      await app.navigate('Site')
-      await app.press('Use my location')
+      await app.openRoute('Site')
+      await app.pressControl('Use my location')
     })
   ),
 ]

@@ -46,10 +46,10 @@ function createScene(name, options, finishScene) {
     name: `solar-${name}`,
     options: { startUT },
     isScreen,
-    async run(app) {
+    async setUpScene(app) {
       await seedSession(app, options)
       await setSolarSource(app, scenario, delayMs)
-      await app.navigate('SolarComparison', { sessionId: SOLAR_SESSION_ID })
+      await app.openRoute('SolarComparison', { sessionId: SOLAR_SESSION_ID })
       await app.waitForText(options.expectedText ?? CREDIT_TEXT)
       await finishScene?.(app)
     },
@@ -60,9 +60,9 @@ export default [
   {
     name: 'solar-compare-footer',
     options: { startUT: DAYS_AFTER_SESSION_UT },
-    async run(app) {
+    async setUpScene(app) {
       await seedSession(app, {})
-      await app.navigate('SessionDetail', { sessionId: SOLAR_SESSION_ID })
+      await app.openRoute('SessionDetail', { sessionId: SOLAR_SESSION_ID })
       await app.waitForText(/^NOAA keeps/)
     },
   },
@@ -85,15 +85,15 @@ export default [
   createScene('loading', { delayMs: 10_000, expectedText: '33%' }),
   createScene('refreshing', {}, async (app) => {
     await setSolarSource(app, 'flare', 10_000)
-    await app.press('Refresh from NOAA')
+    await app.pressControl('Refresh from NOAA')
     await app.waitForText('33%')
   }),
   createScene('offline', { scenario: 'error', expectedText: /^Offline/ }),
   createScene('stale', { startUT: SOON_AFTER_SESSION_UT }, async (app) => {
     await setSolarSource(app, 'error')
     await app.runInApp(({ clock }, ut) => clock.runFrom(Date.parse(ut)), DAYS_AFTER_SESSION_UT)
-    await app.press('Back')
-    await app.navigate('SolarComparison', { sessionId: SOLAR_SESSION_ID })
+    await app.pressControl('Back')
+    await app.openRoute('SolarComparison', { sessionId: SOLAR_SESSION_ID })
     await app.waitForText(/^Saved 2 d/)
   }),
   createScene('flux-expired', {

@@ -68,14 +68,14 @@ export async function startTcpServer(context, onConnection, port = 0) {
   })
   await once(server.listen(port, LOOPBACK_HOST), 'listening')
 
-  function stop() {
+  function close() {
     server.close()
     sockets.forEach((socket) => socket.destroy())
   }
-  context.after(stop)
+  context.after(close)
   const boundPort = server.address().port
   const args = ['--source', 'rtl-tcp', '--rtl-host', LOOPBACK_HOST, '--rtl-port', boundPort]
-  return { port: boundPort, args, stop }
+  return { port: boundPort, args, close }
 }
 
 function decodeSettings(commandBytes) {

@@ -38,7 +38,7 @@ export async function createAppDriver(page) {
     await page.setViewportSize(size)
   }
 
-  async function load(url = page.url()) {
+  async function loadPage(url = page.url()) {
     await page.goto(url, { timeout: LOAD_TIMEOUT_MS })
     if (errors.length > 0) throw new Error(errors.join('\n'))
     await page.waitForFunction(() => globalThis.preview !== undefined)
@@ -58,17 +58,17 @@ export async function createAppDriver(page) {
     errors,
     findControl,
     findField,
-    load,
+    loadPage,
     runInApp,
     setViewport,
-    press: (label) => findControl(label).click(),
-    type: (label, text) => findField(label).fill(text),
+    pressControl: (label) => findControl(label).click(),
+    typeText: (label, text) => findField(label).fill(text),
     waitForText: (text) => findTopmost(page.getByText(text)).waitFor(),
     scrollToText: (text) =>
       findTopmost(page.getByText(text)).evaluate((element) => {
         element.scrollIntoView({ block: 'center' })
       }),
-    navigate: (name, params) =>
+    openRoute: (name, params) =>
       runInApp(({ navigation }, route) => navigation.navigate(route), { name, params }),
     close: () => page.context().close(),
   }

@@ -56,7 +56,7 @@ export async function startPreview({ isProduction = false } = {}) {
     if (isProduction) await addProductionStyles(page)
     const app = await createAppDriver(page)
     try {
-      await app.load(server.url)
+      await app.loadPage(server.url)
     } catch (cause) {
       const details = [...app.errors, server.getOutput().slice(-3000)].join('\n')
       throw new Error(`The app did not start:\n${details}`, { cause })
@@ -66,7 +66,7 @@ export async function startPreview({ isProduction = false } = {}) {
 
   async function close() {
     await browser.close()
-    server.stop()
+    server.close()
   }
 
   return { openApp, close }

@@ -21,7 +21,7 @@ async function findFreePort() {
   return port
 }
 
-/** Runs `npm run dev` on a free loopback port. Resolves to `{ url, stop, getOutput }`. */
+/** Runs `npm run dev` on a free loopback port. Resolves to `{ url, close, getOutput }`. */
 export async function startPreviewServer({ isProduction }) {
   const port = await findFreePort()
   const url = `http://localhost:${port}`
@@ -30,8 +30,8 @@ export async function startPreviewServer({ isProduction }) {
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: ['ignore', 'pipe', 'pipe'],
   })
-  const stop = () => serverProcess.kill()
-  process.on('exit', stop)
+  const close = () => serverProcess.kill()
+  process.on('exit', close)
 
   let output = ''
   await new Promise((resolve, reject) => {
@@ -45,5 +45,5 @@ export async function startPreviewServer({ isProduction }) {
       reject(new Error(`The preview server exited with code ${exitCode}:\n${output}`))
     })
   })
-  return { url, stop, getOutput: () => output }
+  return { url, close, getOutput: () => output }
 }

@@ -12,7 +12,7 @@ import * as skyNowModule from '../../../domain/sky/skyNow.js'
 import { StoresContext } from '../../../hooks/useStores.js'
 import { MUNICH_SITE } from '../../fakes/fakeLocation.js'
 import { readPlotPixels } from '../../support/plotSteps.js'
-import { advanceTime, press } from '../../support/renderApp.js'
+import { advanceTime, pressControl } from '../../support/renderApp.js'
 
 const AQUILA = { name: 'Aquila arm', raDeg: 290.84, decDeg: 15.11 }
 const CYGNUS_A = { name: 'Cygnus A', raDeg: 299.86815, decDeg: 40.73392 }
@@ -111,7 +111,7 @@ test('DriftSummary shows an RA near the sidereal time for a dish facing south', 
 test('GalacticPlanePicker passes on the name and position of a point', async () => {
   const onSelect = jest.fn()
   await render(<GalacticPlanePicker onSelect={onSelect} />, createOptions())
-  await press(/^G50 Aquila/)
+  await pressControl(/^G50 Aquila/)
   expect(onSelect).toHaveBeenCalledWith({
     name: 'G50 Aquila',
     raDeg: expect.closeTo(290.83, 1),

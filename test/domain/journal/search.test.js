@@ -2,7 +2,7 @@ import { searchSummaries } from '../../../domain/journal/search.js'
 import { createSummary } from '../../../domain/journal/summary.js'
 import { createEventRecord, createSessionRecord } from '../../fixtures/journalRecords.js'
 
-const summarize = (fields, label = '') =>
+const createTestSummary = (fields, label = '') =>
   createSummary({
     session: createSessionRecord(fields),
     events: [createEventRecord({ label })],
@@ -10,12 +10,12 @@ const summarize = (fields, label = '') =>
   })
 
 const SUMMARIES = [
-  summarize({ id: 'loop', targetName: 'Barnard’s Loop', equipmentNotes: 'Große Schüssel' }),
-  summarize(
+  createTestSummary({ id: 'loop', targetName: 'Barnard’s Loop', equipmentNotes: 'Große Schüssel' }),
+  createTestSummary(
     { id: 'sun', targetName: 'Sun', presetKind: 'solar', weatherNotes: 'Éclairs' },
     'Type III'
   ),
-  summarize({
+  createTestSummary({
     id: 'swan',
     targetName: 'Лебедь A',
     observationNotes: 'Sun (setting) in a sidelobe',

@@ -5,13 +5,13 @@ import { createCandidateRecord, createSessionRecord } from '../../fixtures/journ
 const toUT = (dayAndTime) => `2026-03-${dayAndTime.replace(' ', 'T')}:00.000Z`
 const CURRENT_TIME_MS = Date.parse(toUT('15 12:00'))
 
-function summarize(start, end, { candidates = [], ...fields } = {}) {
+function createTestSummary(start, end, { candidates = [], ...fields } = {}) {
   const times = { startUT: toUT(start), endUT: toUT(end), checkpointUT: toUT(end) }
   const session = createSessionRecord({ id: start, ...times, ...fields })
   return createSummary({ session, events: [], candidates })
 }
 
-const summarizeDay = (day, fields) => summarize(`${day} 01:00`, `${day} 02:00`, fields)
+const summarizeDay = (day, fields) => createTestSummary(`${day} 01:00`, `${day} 02:00`, fields)
 
 const computeStatistics = (summaries) =>
   computeHomeStatistics(sortSummaries(summaries), CURRENT_TIME_MS)
@@ -28,13 +28,13 @@ test.each([
   ['a session in the future', 1, [15, 16].map((day) => summarizeDay(day))],
   ['59 s of activity', 0, [summarizeDay(15, { activeSeconds: 59 })]],
   ['60 s of activity', 1, [summarizeDay(15, { activeSeconds: 60 })]],
-  ['a session across midnight', 2, [summarize('14 23:30', '15 00:30')]],
-  ['a session that ends at midnight', 0, [summarize('13 23:00', '14 00:00')]],
+  ['a session across midnight', 2, [createTestSummary('14 23:30', '15 00:30')]],
+  ['a session that ends at midnight', 0, [createTestSummary('13 23:00', '14 00:00')]],
   [
     'a pause over a whole day',
     1,
     [
-      summarize('13 22:00', '15 02:00', {
+      createTestSummary('13 22:00', '15 02:00', {
         pauses: [{ fromUT: toUT('13 23:00'), toUT: toUT('15 01:00') }],
       }),
     ],
@@ -42,12 +42,16 @@ test.each([
   [
     'a session paused since two days ago',
     0,
-    [summarize('13 22:00', '15 02:00', { pauses: [{ fromUT: toUT('13 23:00'), toUT: null }] })],
+    [
+      createTestSummary('13 22:00', '15 02:00', {
+        pauses: [{ fromUT: toUT('13 23:00'), toUT: null }],
+      }),
+    ],
   ],
   [
     'a recording session checkpointed after midnight',
     2,
-    [summarize('14 23:30', '15 00:30', { status: 'recording', endUT: null })],
+    [createTestSummary('14 23:30', '15 00:30', { status: 'recording', endUT: null })],
   ],
 ])('with %s, streakDays is %i', (_, expectedDays, summaries) => {
   expect(computeStatistics(summaries).streakDays).toBe(expectedDays)

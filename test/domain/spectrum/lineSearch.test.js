@@ -98,7 +98,7 @@ test('finish withdraws a candidate that the last frames averaged away', () => {
   const recorder = recordFrames(createTunedFrames(1420.2, { lineDb: 0.5, frameCount: 3 }))
   expect(findIntegratedCandidate(recorder)).toBeDefined()
   recorder.addFrames(createTunedFrames(1420.2, { frameCount: 100, seed: 2 }), 10)
-  recorder.finish(recorder.getTime())
+  recorder.finishRecording(recorder.getTime())
   expect(findIntegratedCandidate(recorder)).toBeUndefined()
 })
 

@@ -47,8 +47,8 @@ test('an outage is a gap in the waterfall and the power series', () => {
 test('a pause is a gap even for a slow receiver', () => {
   const recorder = startRecorder()
   recorder.addFrames(repeatFrame(FLAT_FRAME, 3), 30_000)
-  recorder.pause(recorder.getTime())
-  recorder.resume(recorder.getTime() + 20_000)
+  recorder.pauseRecording(recorder.getTime())
+  recorder.resumeRecording(recorder.getTime() + 20_000)
   recorder.addFrames([FLAT_FRAME], 30_000)
   expect(countGaps(recorder.source.getPowerSeries().powerDb)).toBe(20)
 })

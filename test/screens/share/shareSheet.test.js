@@ -1,23 +1,23 @@
 import { screen } from '@testing-library/react-native'
 
 import { createMunichSession, createSpectra } from '../../fixtures/sharedSessions.js'
-import { advanceTime, press, renderApp } from '../../support/renderApp.js'
+import { advanceTime, pressControl, renderApp } from '../../support/renderApp.js'
 
 async function openShareSheet(spectra) {
   const session = createMunichSession()
   const app = await renderApp({
-    async seed({ journalStore }) {
+    async seedStores({ journalStore }) {
       await journalStore.getState().createSession(session)
       if (spectra) await journalStore.getState().saveSpectra(session.id, spectra)
     },
   })
-  await press(/Aquila arm/)
-  await press('Share')
+  await pressControl(/Aquila arm/)
+  await pressControl('Share')
   return app.services
 }
 
 async function shareAs(formatName) {
-  await press(`Share as ${formatName}`)
+  await pressControl(`Share as ${formatName}`)
   await advanceTime(10)
 }
 
@@ -37,7 +37,7 @@ test('a full disk is explained, and Try again shares the file once there is room
   expect(screen.getByText(/Free some storage/)).toBeOnTheScreen()
 
   fileSystem.setDiskFull(false)
-  await press('Try again')
+  await pressControl('Try again')
   await advanceTime(10)
   expect(sharing.shareFile.mock.calls[0][0]).toMatch(/\.fits$/)
 })

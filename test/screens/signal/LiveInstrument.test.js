@@ -13,7 +13,7 @@ import {
   readPlotPixels,
   tapPlot,
 } from '../../support/plotSteps.js'
-import { advanceTime, press } from '../../support/renderApp.js'
+import { advanceTime, pressControl } from '../../support/renderApp.js'
 
 const SPECTRUM = /spectrum/i
 const WATERFALL = /^Waterfall/
@@ -37,7 +37,7 @@ describe('drawing', () => {
 
   test('a 1 dB line is bright in the waterfall, beside a dark floor', async () => {
     await openLive(HYDROGEN_FRAMES)
-    await press('Fit')
+    await pressControl('Fit')
     const { getPixel } = readPlotPixels(WATERFALL)
     const getGreen = (frequencyMHz) => getPixel((frequencyMHz - 1418.95) / 2.4, 0.06).green
     expect(getGreen(1420.546)).toBeGreaterThan(180)
@@ -46,7 +46,7 @@ describe('drawing', () => {
 
   test('night vision draws the spectrum and the waterfall in red only', async () => {
     await openLive(HYDROGEN_FRAMES, { nightVision: true })
-    await press('Fit')
+    await pressControl('Fit')
     const { pixels } = readPlotPixels(SPECTRUM)
     expect(pixels.filter(({ red }) => red > 200).length).toBeGreaterThan(300)
     expect(pixels.filter(({ red, green, blue }) => Math.max(green, blue) > red / 5 + 1)).toEqual([])
@@ -54,12 +54,12 @@ describe('drawing', () => {
 
   test('Power marks a pause as a gap, and counts the events', async () => {
     const { sendFrames, stores } = await openLive(HYDROGEN_FRAMES)
-    await press('Pause')
+    await pressControl('Pause')
     await advanceTime(20_000)
-    await press('Resume')
+    await pressControl('Resume')
     await act(() => stores.recordingStore.getState().markEvent())
     await sendFrames(HYDROGEN_FRAMES)
-    await press('Power')
+    await pressControl('Power')
     expect(getPlotSummary(/^Power/)).toMatch(/1 gap\. 1 event\.$/)
   })
 })
@@ -86,15 +86,15 @@ describe('cost of a frame', () => {
 describe('viewport', () => {
   test('Fit zooms to what the receiver covers, and Full span returns', async () => {
     await openLive(HYDROGEN_FRAMES)
-    await press('Fit')
+    await pressControl('Fit')
     expect(getPlotSummary(SPECTRUM)).toMatch('from 1418.95 to 1421.35 megahertz')
-    await press('Full span')
+    await pressControl('Full span')
     expect(getPlotSummary(SPECTRUM)).toMatch('from 1400 to 1440 megahertz')
   })
 
   test('without Reduce Motion, Fit zooms over several frames', async () => {
     await openLive(HYDROGEN_FRAMES, { reduceMotion: false })
-    await press('Fit')
+    await pressControl('Fit')
     expect(getPlotSummary(SPECTRUM)).not.toMatch('from 1418.95')
     for (let frameIndex = 0; frameIndex < 15; frameIndex++) await advanceTime(20)
     expect(getPlotSummary(SPECTRUM)).toMatch('from 1418.95 to 1421.35 megahertz')
@@ -111,15 +111,15 @@ describe('viewport', () => {
   test('the candidate card opens the average at the line, with a velocity axis', async () => {
     await openLive(HYDROGEN_FRAMES)
     expect(screen.queryByText('LSR velocity, km/s')).toBeNull()
-    await press(/^H I · 1420\.5/)
+    await pressControl(/^H I · 1420\.5/)
     expect(getPlotSummary(SPECTRUM)).toMatch(/^Average spectrum from 1419\.6.* Velocity axis/)
     expect(screen.getByText('LSR velocity, km/s')).toBeTruthy()
   })
 
   test('the slider changes the smoothing of the average', async () => {
     await openLive(HYDROGEN_FRAMES)
-    await press('Average')
-    await press('Smooth 21 kHz')
+    await pressControl('Average')
+    await pressControl('Smooth 21 kHz')
     await fireEvent(screen.getByLabelText('Smoothing'), 'valueChange', 0)
     expect(screen.getByText('Smooth off')).toBeTruthy()
   })
@@ -132,26 +132,26 @@ describe('cursor and masks', () => {
     await tapPlot(SPECTRUM, 0.26)
     expect(screen.getByText('1410.000 MHz')).toBeTruthy()
     expect(screen.getByText('−70.0 dB')).toBeTruthy()
-    await press('Mark Event')
+    await pressControl('Mark Event')
     const [entry] = Object.values(stores.journalStore.getState().entries)
     expect(entry.events[0].freqMHz).toBe(1410)
   })
 
   test('ignoring an interference candidate takes it out of the scale', async () => {
     await openLive(HYDROGEN_FRAMES)
-    await press('Fit')
-    await press('Peak hold')
+    await pressControl('Fit')
+    await pressControl('Peak hold')
     expect(getPlotSummary(SPECTRUM)).toMatch(/Highest point .* at 1420\.0\d/)
-    await press('Ignore')
+    await pressControl('Ignore')
     expect(getPlotSummary(SPECTRUM)).toMatch(/Highest point .* at 1420\.5\d/)
   })
 
   test('a mask made at the cursor can be removed from the list', async () => {
     const { stores } = await openLive([createSpikeFrame(1410)])
     await tapPlot(SPECTRUM, 0.25)
-    await press('Ignore')
-    await press('Ignored (1)')
-    await press('Stop ignoring 1410.000 MHz')
+    await pressControl('Ignore')
+    await pressControl('Ignored (1)')
+    await pressControl('Stop ignoring 1410.000 MHz')
     expect(stores.libraryStore.getState().masks).toEqual([])
   })
 
@@ -159,7 +159,7 @@ describe('cursor and masks', () => {
     const { stores } = await openLive([createSpikeFrame(1420.4)])
     await act(() => stores.libraryStore.getState().addMask({ centerMHz: 1420.44, widthMHz: 0.03 }))
     await tapPlot(SPECTRUM, 0.51)
-    await press('Ignore')
+    await pressControl('Ignore')
     expect(screen.getByText(/together they could hide a hydrogen line/)).toBeTruthy()
     expect(stores.libraryStore.getState().masks).toHaveLength(1)
   })

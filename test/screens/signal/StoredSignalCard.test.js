@@ -13,7 +13,7 @@ import {
   saveRecording,
 } from '../../fixtures/plotSessions.js'
 import { getPlotSummary, layOutPlot, readPlotPixels, tapPlot } from '../../support/plotSteps.js'
-import { press, renderApp } from '../../support/renderApp.js'
+import { pressControl, renderApp } from '../../support/renderApp.js'
 
 const SPECTRUM = /spectrum/
 const WATERFALL = /^Waterfall from/
@@ -24,15 +24,15 @@ const solarRecording = recordSolarSession()
 async function openSession(recording) {
   const app = await renderApp({
     startUT: new Date(Date.parse(PLOT_START_UT) + 7 * MS_PER_HOUR).toISOString(),
-    seed: (stores) => saveRecording({ stores }, recording),
+    seedStores: (stores) => saveRecording({ stores }, recording),
   })
-  await press(new RegExp(`${recording.session.targetName}.*31 May`))
+  await pressControl(new RegExp(`${recording.session.targetName}.*31 May`))
   return app
 }
 
 async function openPlot(recording, viewName) {
   const app = await openSession(recording)
-  await press(viewName)
+  await pressControl(viewName)
   await layOutPlot()
   return app
 }

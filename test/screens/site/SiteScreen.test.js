@@ -1,21 +1,21 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { MUNICH_SITE } from '../../fakes/fakeLocation.js'
-import { press, renderApp, typeText } from '../../support/renderApp.js'
+import { pressControl, renderApp, typeText } from '../../support/renderApp.js'
 
 async function openSiteScreen(options) {
-  const { stores, relaunch } = await renderApp(options)
-  await press(/Set your site/)
-  return { stores, relaunch, getSite: () => stores.settingsStore.getState().settings.site }
+  const { stores, relaunchApp } = await renderApp(options)
+  await pressControl(/Set your site/)
+  return { stores, relaunchApp, getSite: () => stores.settingsStore.getState().settings.site }
 }
 
 test('a site typed in degrees and minutes survives a relaunch', async () => {
-  const { relaunch } = await openSiteScreen()
+  const { relaunchApp } = await openSiteScreen()
   await typeText('Latitude', '33° 52,2′ S')
   await typeText('Longitude', '70 39 w')
-  await press('Save site')
+  await pressControl('Save site')
 
-  const { stores } = await relaunch()
+  const { stores } = await relaunchApp()
   expect(stores.settingsStore.getState().settings.site).toEqual({
     latDeg: expect.closeTo(-33.87),
     lonDeg: expect.closeTo(-70.65),
@@ -26,15 +26,15 @@ test('a site typed in degrees and minutes survives a relaunch', async () => {
 test('Save with a missing longitude names the field and stores nothing', async () => {
   const { getSite } = await openSiteScreen()
   await typeText('Latitude', '48.1')
-  await press('Save site')
+  await pressControl('Save site')
   expect(screen.getByText(/^Enter the longitude/)).toBeOnTheScreen()
   expect(getSite()).toBeNull()
 })
 
 test('a location fix fills the form', async () => {
   const { getSite } = await openSiteScreen()
-  await press('Use my location')
-  await press('Save site')
+  await pressControl('Use my location')
+  await pressControl('Save site')
   expect(getSite()).toEqual(MUNICH_SITE)
 })
 
@@ -44,7 +44,7 @@ test.each([
   ['timeout', 'Finding your location took too long'],
 ])('the location error %s is explained', async (errorCode, expectedTitle) => {
   await openSiteScreen({ services: { location: { getCurrentSite: async () => ({ errorCode }) } } })
-  await press('Use my location')
+  await pressControl('Use my location')
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen()
 })
 
@@ -52,7 +52,7 @@ test('a late fix does not replace typed text', async () => {
   let resolveFix
   const getCurrentSite = () => new Promise((resolve) => (resolveFix = resolve))
   await openSiteScreen({ services: { location: { getCurrentSite } } })
-  await press('Use my location')
+  await pressControl('Use my location')
   await typeText('Latitude', '52.5')
   await act(async () => resolveFix({ site: MUNICH_SITE }))
   expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('52.5')
@@ -61,7 +61,7 @@ test('a late fix does not replace typed text', async () => {
 test('Remove clears the saved site', async () => {
   const { stores, getSite } = await openSiteScreen()
   await act(() => stores.settingsStore.getState().updateSettings({ site: MUNICH_SITE }))
-  await press('Remove site')
-  await press('Remove')
+  await pressControl('Remove site')
+  await pressControl('Remove')
   expect(getSite()).toBeNull()
 })

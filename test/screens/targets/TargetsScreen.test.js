@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { UNDO_DURATION_MS } from '../../../screens/targets/UndoSnackbar.js'
 import { MUNICH_SITE } from '../../fakes/fakeLocation.js'
 import { createRecordingSessionRecord } from '../../fixtures/journalRecords.js'
-import { advanceTime, press, renderApp, typeText } from '../../support/renderApp.js'
+import { advanceTime, pressControl, renderApp, typeText } from '../../support/renderApp.js'
 
 const CYGNUS_A = { name: 'Cygnus A', raDeg: 299.86815, decDeg: 40.73392, defaultBandId: 'hydrogen' }
 const ORION = { name: 'Orion Nebula', raDeg: 83.8208, decDeg: -5.3911, note: 'Behind the shed' }
@@ -13,9 +13,9 @@ async function openTargets(targets, site = MUNICH_SITE) {
   const { stores } = await renderApp({
     startUT: '2025-05-31T02:41:00Z',
     settings: { site },
-    seed: ({ libraryStore }) => targets.forEach(libraryStore.getState().saveTarget),
+    seedStores: ({ libraryStore }) => targets.forEach(libraryStore.getState().saveTarget),
   })
-  await press('Targets')
+  await pressControl('Targets')
   return { stores, getTargets: () => stores.libraryStore.getState().targets }
 }
 
@@ -40,7 +40,7 @@ describe('the list', () => {
 
   test('offers to set the site when there is none', async () => {
     await openTargets([CYGNUS_A], null)
-    await press('Set site')
+    await pressControl('Set site')
     expect(screen.getByLabelText('Latitude')).toBeOnTheScreen()
   })
 
@@ -52,7 +52,7 @@ describe('the list', () => {
 
   test('saves a bright source with one tap, and stops offering it', async () => {
     const { getTargets } = await openTargets([])
-    await press('Add Virgo A')
+    await pressControl('Add Virgo A')
     expect(getTargets()).toMatchObject([{ name: 'Virgo A', raDeg: expect.closeTo(187.71) }])
     expect(screen.queryByLabelText('Add Virgo A')).toBeNull()
   })
@@ -61,22 +61,22 @@ describe('the list', () => {
 describe('Observe', () => {
   test('opens New session on the target', async () => {
     await openTargets([CYGNUS_A])
-    await press(/^Cygnus A/)
-    await press('Observe')
+    await pressControl(/^Cygnus A/)
+    await pressControl('Observe')
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cygnus A')
     expect(screen.getByLabelText('RA (J2000)')).toHaveDisplayValue('19:59:28.4')
   })
 
   test('leads to the session in progress instead, if there is one', async () => {
     await renderApp({
-      async seed({ libraryStore, journalStore }) {
+      async seedStores({ libraryStore, journalStore }) {
         libraryStore.getState().saveTarget(ORION)
         await journalStore.getState().createSession(createRecordingSessionRecord())
       },
     })
-    await press('Targets')
-    await press(/^Orion Nebula/)
-    await press('Open session')
+    await pressControl('Targets')
+    await pressControl(/^Orion Nebula/)
+    await pressControl('Open session')
     expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen()
   })
 })
@@ -89,14 +89,14 @@ describe('deleting', () => {
     await runRowAction('Orion Nebula', 'delete')
     expect(getTargets()).toEqual([])
 
-    await press('Undo')
+    await pressControl('Undo')
     expect(getTargets()).toMatchObject(originalFields)
   })
 
   test('Undo is withdrawn after its timeout', async () => {
     await openTargets([CYGNUS_A])
-    await press(/^Cygnus A/)
-    await press('Delete target')
+    await pressControl(/^Cygnus A/)
+    await pressControl('Delete target')
     expect(screen.getByText('Deleted Cygnus A')).toBeOnTheScreen()
 
     await advanceTime(UNDO_DURATION_MS + 1000)
@@ -107,13 +107,13 @@ describe('deleting', () => {
 describe('the form', () => {
   test('saves a new target', async () => {
     const { getTargets } = await openTargets([])
-    await press('Add target')
+    await pressControl('Add target')
     await typeText('Name', '  Aquila arm ')
     await typeText('RA (J2000)', '19h 23m')
     await typeText('Dec (J2000)', '15,11')
-    await press('Hydrogen')
+    await pressControl('Hydrogen')
     await typeText('Note', 'Two peaks')
-    await press('Save target')
+    await pressControl('Save target')
 
     expect(getRow('Aquila arm')).toBeOnTheScreen()
     expect(getTargets()).toMatchObject([
@@ -129,8 +129,8 @@ describe('the form', () => {
 
   test('names each missing field and saves nothing', async () => {
     const { getTargets } = await openTargets([])
-    await press('Add target')
-    await press('Save target')
+    await pressControl('Add target')
+    await pressControl('Save target')
     expect(screen.getByText('Give the target a name.')).toBeOnTheScreen()
     expect(screen.getByText(/^Enter the right ascension/)).toBeOnTheScreen()
     expect(screen.getByText(/^Enter the declination/)).toBeOnTheScreen()
@@ -141,16 +141,16 @@ describe('the form', () => {
     const { getTargets } = await openTargets([CYGNUS_A])
     await runRowAction('Cygnus A', 'edit')
     await typeText('Name', '3C 405')
-    await press('Save target')
+    await pressControl('Save target')
     expect(getTargets()).toMatchObject([{ ...CYGNUS_A, name: '3C 405' }])
   })
 
   test('asks before discarding typed text', async () => {
     await openTargets([])
-    await press('Add target')
+    await pressControl('Add target')
     await typeText('Name', 'Half a name')
-    await press('Back')
-    await press('Keep editing')
+    await pressControl('Back')
+    await pressControl('Keep editing')
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Half a name')
   })
 })

@@ -80,7 +80,7 @@ test('a journal is exported, deleted and restored', async () => {
   await app.getBackup().deleteAllData()
   expect(new Directory(Paths.document).list()).toEqual([])
 
-  app.getBackup().dismiss()
+  app.getBackup().dismissOperation()
   mockPickedPath('cache/picked.zip')
   await app.getBackup().pickBackup()
   await app.getBackup().confirmRestore()

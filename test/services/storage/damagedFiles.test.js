@@ -14,7 +14,7 @@ async function launchAfter(changeFiles) {
   const app = await launchJournal()
   await fillJournal(app)
   const intactContent = await readJournalContent(app)
-  const fileSystem = app.fileSystem.relaunch()
+  const fileSystem = app.fileSystem.simulateRestart()
   await changeFiles(fileSystem)
   return { app: await launchJournal(fileSystem), intactContent }
 }
@@ -69,7 +69,7 @@ describe('a damaged file', () => {
 
   test('is reported once, not at every launch', async () => {
     const { app } = await launchAfter(overwriteFile('targets', 'garbage'))
-    expect((await app.relaunch()).getStatus().problems).toEqual([])
+    expect((await app.relaunchApp()).getStatus().problems).toEqual([])
   })
 
   test('keeps the valid records of a list', async () => {
@@ -106,7 +106,7 @@ describe('a session record', () => {
     const { app, intactContent } = await launchAfter(changeFiles)
     await app.getJournal().openSession('session1')
     const { targetName, raDeg, startUT, activeSeconds } = intactContent['session1/session']
-    expect(await readJournalContent(await app.relaunch())).toEqual({
+    expect(await readJournalContent(await app.relaunchApp())).toEqual({
       ...intactContent,
       'session1/session': expect.objectContaining({ targetName, raDeg, startUT, activeSeconds }),
     })
@@ -153,7 +153,7 @@ describe('a file of a newer format', () => {
     const { app } = await launchAfter(setNewerFormat('targets'))
     const storedText = await app.fileSystem.readText(getPath('targets'))
     app.getLibrary().saveTarget(createTargetRecord({ id: 'target2' }))
-    await app.getJournal().flush()
+    await app.getJournal().flushWrites()
     expect(await app.fileSystem.readText(getPath('targets'))).toBe(storedText)
   })
 

@@ -15,7 +15,7 @@ async function launchWithFailedNote() {
 }
 
 async function readNoteAfterKill(app) {
-  const entry = await (await app.relaunch()).getJournal().openSession('session1')
+  const entry = await (await app.relaunchApp()).getJournal().openSession('session1')
   return entry.session.weatherNotes
 }
 
@@ -59,7 +59,7 @@ test('a read returns the value of a failed write', async () => {
 
 test('the journal opens on a full disk although its index is outdated', async () => {
   const app = await launchWithFailedNote()
-  const fileSystem = app.fileSystem.relaunch()
+  const fileSystem = app.fileSystem.simulateRestart()
   fileSystem.setDiskFull(true)
   expect((await launchJournal(fileSystem)).getJournal().summaries).toHaveLength(1)
 })
@@ -83,7 +83,7 @@ test('a failed Delete all is finished before a later write, which it does not re
   await app.getBackup().deleteAllData()
   await app.getSettings().updateSettings({ nightVision: true })
   await freeDiskAndWait(app)
-  const relaunchedApp = await app.relaunch()
+  const relaunchedApp = await app.relaunchApp()
   expect(relaunchedApp.getJournal().summaries).toEqual([])
   expect(relaunchedApp.getSettings().settings.nightVision).toBe(true)
 })

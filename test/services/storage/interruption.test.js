@@ -35,11 +35,11 @@ const ACTIONS = {
     return app.storage.readLibraryFile('targets')
   },
   changeSetting: (app, step) => app.getSettings().updateSettings({ anomalyThresholdDb: step + 1 }),
-  writeIndex: (app) => app.getJournal().flush(),
+  writeIndex: (app) => app.getJournal().flushWrites(),
   deleteSession: (app) => app.getJournal().deleteSession('session1'),
   async deleteAllData(app) {
     await app.getBackup().deleteAllData()
-    app.getBackup().dismiss()
+    app.getBackup().dismissOperation()
   },
 }
 
@@ -70,7 +70,7 @@ async function* killAtEveryOperation(files, runAction) {
       const kill = fileSystem.killAfterOperations(operationCount)
       return Promise.race([kill.then(() => true), work().then(() => false)])
     })
-    yield { fileSystem: fileSystem.relaunch(), isKilled }
+    yield { fileSystem: fileSystem.simulateRestart(), isKilled }
     if (!isKilled) return
   }
 }

@@ -11,10 +11,10 @@ import {
 } from '../../support/nightSession.js'
 
 async function spendInBackground(app, durationMs) {
-  app.services.appState.emit(false)
+  app.services.appState.emitValue(false)
   await advanceTime(0)
   shiftClock(durationMs)
-  app.services.appState.emit(true)
+  app.services.appState.emitValue(true)
   await advanceTime(0)
 }
 
@@ -39,21 +39,21 @@ describe('backgrounding', () => {
   test('saves everything, in case the system ends the app', async () => {
     const { app } = await startNight()
     app.sendFrame(createSpikeFrame(1410, -40))
-    app.services.appState.emit(false)
+    app.services.appState.emitValue(false)
     await advanceTime(0)
-    const { source } = (await app.relaunch(HOUR_MS)).getRecording()
+    const { source } = (await app.relaunchApp(HOUR_MS)).getRecording()
     expect(getLevelAt(source.getSpectrum('peakHold'), 1410)).toBe(-40)
   })
 
   test('checkpoints frames that arrive while no timer runs', async () => {
     const { app } = await startNight()
-    app.services.appState.emit(false)
+    app.services.appState.emitValue(false)
     for (let index = 0; index < 60; index++) {
       shiftClock(1000)
       app.sendFrame(createSmallFrame())
     }
     await advanceTime(0)
-    const relaunchedApp = await app.relaunch()
+    const relaunchedApp = await app.relaunchApp()
     expect(relaunchedApp.getEntry().session.activeSeconds).toBe(70)
     expect(relaunchedApp.getRecording().source.getIntegrationSeconds()).toBe(69)
   })
@@ -85,7 +85,7 @@ describe('backgrounding', () => {
   test('asks again after a kill', async () => {
     const { app } = await startNight()
     await spendInBackground(app, HOUR_MS)
-    expect((await app.relaunch()).getRecording().pendingAbsence).toEqual({
+    expect((await app.relaunchApp()).getRecording().pendingAbsence).toEqual({
       fromUT: '2026-07-01T12:00:10.000Z',
       toUT: '2026-07-01T13:00:10.000Z',
     })
@@ -93,14 +93,14 @@ describe('backgrounding', () => {
 
   test('asks nothing about a paused session', async () => {
     const { app } = await startNight()
-    await app.getRecording().pause()
+    await app.getRecording().pauseRecording()
     await spendInBackground(app, HOUR_MS)
     expect(app.getRecording().pendingAbsence).toBeNull()
   })
 
   test('does not mark a paused session as changed', async () => {
     const { app, sessionId } = await startNight()
-    await app.getRecording().pause()
+    await app.getRecording().pauseRecording()
     const { updatedAt } = app.getJournal().entries[sessionId].session
 
     await spendInBackground(app, MINUTE_MS)

@@ -25,7 +25,9 @@ test.each([
 test('a burst in progress survives a kill', async () => {
   const { app, burst } = await recordFlareStart()
   await advanceTime(0)
-  expect((await app.relaunch()).getEntry().events).toMatchObject([{ id: burst.id, kind: 'burst' }])
+  expect((await app.relaunchApp()).getEntry().events).toMatchObject([
+    { id: burst.id, kind: 'burst' },
+  ])
 })
 
 test('a renamed burst keeps its label as it grows', async () => {
@@ -41,7 +43,7 @@ test('a deleted burst does not come back', async () => {
   const { app, sessionId, streamSun, burst } = await recordFlareStart()
   app.getJournal().deleteEvent(sessionId, burst.id)
   await streamSun(120_000)
-  await app.getRecording().stop()
+  await app.getRecording().stopRecording()
   expect(app.getJournal().entries[sessionId].events).toEqual([])
 })
 

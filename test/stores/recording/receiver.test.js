@@ -32,7 +32,7 @@ test('a denied local-network permission opens no socket until reconnect is grant
   await app.startSession()
   expect(app.getRecording().receiverStatus).toBe('permissionDenied')
   expect(app.webSocket.sockets).toEqual([])
-  await app.getRecording().reconnect()
+  await app.getRecording().reconnectReceiver()
   expect(app.getRecording().receiverStatus).toBe('waiting')
   expect(app.webSocket.sockets).toHaveLength(1)
 })
@@ -42,7 +42,7 @@ test('a permission granted after stop opens no socket', async () => {
   const requestPermission = () => new Promise((resolve) => (grantPermission = resolve))
   const app = await launchRecording({ services: { localNetwork: { requestPermission } } })
   await app.startSession()
-  await app.getRecording().stop()
+  await app.getRecording().stopRecording()
   grantPermission(true)
   await advanceTime(0)
   expect(app.webSocket.sockets).toEqual([])
@@ -93,7 +93,7 @@ test.each([
     (app) => app.settingsStore.getState().updateSettings({ reduceMotion: true }),
     2,
   ],
-  ['with the system motion setting', (app) => app.services.systemMotion.emit(true), 2],
+  ['with the system motion setting', (app) => app.services.systemMotion.emitValue(true), 2],
 ])('redraws are capped %s', async (_, configure, maxRedrawsPerSecond) => {
   const app = await launchRecording()
   await configure(app)

@@ -43,13 +43,13 @@ test('no frame from the ground or from the moving dish enters the results', asyn
 test('the session keeps its own copy of the reference', async () => {
   const { app, sessionId } = await captureReference()
   await app.libraryStore.getState().replaceList('references', [])
-  const spectra = await (await app.relaunch()).getJournal().readSpectra(sessionId)
+  const spectra = await (await app.relaunchApp()).getJournal().readSpectra(sessionId)
   expect(getLevelAt(createStoredSource(spectra).getReference(), 1420)).toBeCloseTo(-85, 4)
 })
 
 test('a later session does not apply the reference by itself', async () => {
   const { app } = await captureReference()
-  await app.getRecording().stop()
+  await app.getRecording().stopRecording()
   await app.startSession()
   await app.streamFrames(createSkyFrame, 2000)
   expect(app.libraryStore.getState().references).toHaveLength(1)
@@ -60,7 +60,7 @@ test('a removed reference stays removed after a kill', async () => {
   const { app } = await captureReference()
   app.getRecording().removeReference()
   await advanceTime(0)
-  expect((await app.relaunch()).getRecording().reference).toBeNull()
+  expect((await app.relaunchApp()).getRecording().reference).toBeNull()
 })
 
 test('a cancelled capture keeps the reference in use and waits for the dish to return', async () => {

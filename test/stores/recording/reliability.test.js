@@ -75,7 +75,7 @@ describe('a kill', () => {
     const { app } = await startNight()
     app.getRecording().markEvent(1420)
     await advanceTime(1500)
-    const { session, events } = (await app.relaunch(HOUR_MS)).getEntry()
+    const { session, events } = (await app.relaunchApp(HOUR_MS)).getEntry()
     expect(session).toMatchObject({
       status: 'paused',
       anomalyCount: 1,
@@ -91,14 +91,14 @@ describe('a kill', () => {
     await app.startSession()
     app.sendFrame(createSpikeFrame())
     await advanceTime(0)
-    expect((await app.relaunch()).getEntry().candidates).toHaveLength(1)
+    expect((await app.relaunchApp()).getEntry().candidates).toHaveLength(1)
   })
 
   test('is followed by one continuous session on resume', async () => {
     const { app } = await startNight()
     await app.streamFrames(createSmallFrame, 30_000)
-    const relaunchedApp = await app.relaunch(MINUTE_MS)
-    await relaunchedApp.getRecording().resume()
+    const relaunchedApp = await app.relaunchApp(MINUTE_MS)
+    await relaunchedApp.getRecording().resumeRecording()
     await relaunchedApp.streamFrames(createSmallFrame, 20_000)
     const { session, candidates, spectra } = await stopAndReopen(relaunchedApp)
     expectWithinCheckpoint(session.activeSeconds, 60)
@@ -125,7 +125,7 @@ test('a full disk is reported, and nothing is lost once there is room again', as
   app.services.fileSystem.setDiskFull(true)
   app.getJournal().updateSession(sessionId, { observationNotes: 'Typed on a full disk' })
   await app.streamFrames(createSmallFrame, 110_000)
-  await app.getRecording().stop()
+  await app.getRecording().stopRecording()
   expect(app.storageStatusStore.getState().failedWriteCount).toBeGreaterThan(0)
 
   app.services.fileSystem.setDiskFull(false)

@@ -33,16 +33,19 @@ test('a second stop resolves to the same id and leaves endUT unchanged', async (
   const app = await launchRecording()
   const sessionId = await app.startSession()
   await advanceTime(10_000)
-  const firstStop = app.getRecording().stop()
+  const firstStop = app.getRecording().stopRecording()
   await advanceTime(300)
-  expect(await Promise.all([firstStop, app.getRecording().stop()])).toEqual([sessionId, sessionId])
+  expect(await Promise.all([firstStop, app.getRecording().stopRecording()])).toEqual([
+    sessionId,
+    sessionId,
+  ])
   expect(app.getJournal().entries[sessionId].session.endUT).toBe('2026-07-01T12:00:10.000Z')
 })
 
 test('a second pause adds no second pause interval', async () => {
   const app = await launchRecording()
   await app.startSession()
-  await Promise.all([app.getRecording().pause(), app.getRecording().pause()])
+  await Promise.all([app.getRecording().pauseRecording(), app.getRecording().pauseRecording()])
   expect(app.getEntry().session.pauses).toHaveLength(1)
 })
 
@@ -50,9 +53,9 @@ test('paused time is not active time', async () => {
   const app = await launchRecording()
   await app.startSession()
   await advanceTime(120_000)
-  await app.getRecording().pause()
+  await app.getRecording().pauseRecording()
   await advanceTime(60_000)
-  await app.getRecording().resume()
+  await app.getRecording().resumeRecording()
   await advanceTime(5500)
   expect(app.getRecording().getActiveSeconds()).toBe(125.5)
 })
@@ -60,7 +63,7 @@ test('paused time is not active time', async () => {
 test('a frame during a pause is displayed but not recorded', async () => {
   const app = await launchRecording()
   await app.startSession()
-  await app.getRecording().pause()
+  await app.getRecording().pauseRecording()
   await app.streamFrames(() => createSpikeFrame(), 3000)
   const { source, readouts } = app.getRecording()
   expect(getLevelAt(source.getSpectrum('live'), 1420.4)).toBe(-60)
@@ -97,8 +100,8 @@ test.each([
 
 test('the screen is kept awake only while recording', async () => {
   const app = await launchRecording()
-  const { activate, deactivate } = app.services.keepAwake
-  const isAwake = () => activate.mock.calls.length > deactivate.mock.calls.length
+  const { acquireLock, releaseLock } = app.services.keepAwake
+  const isAwake = () => acquireLock.mock.calls.length > releaseLock.mock.calls.length
   await app.startSession()
   const states = [isAwake()]
   for (const action of ['pause', 'resume', 'stop']) {
@@ -112,7 +115,7 @@ test('stop leaves no socket and no timer', async () => {
   const app = await launchRecording()
   await app.startSession()
   await app.streamFrames(() => createFrame(), 3000)
-  await app.getRecording().stop()
+  await app.getRecording().stopRecording()
   expect(app.webSocket.getActiveSockets()).toEqual([])
   expect(jest.getTimerCount()).toBe(0)
 })

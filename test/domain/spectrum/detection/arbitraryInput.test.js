@@ -65,7 +65,7 @@ test('every burst has finite ordered limits and is closed, for any frames and cl
       ).flat()
     })
     const openIds = new Set()
-    for (const { type, burst } of [...changes, ...detector.finish(timeMs)]) {
+    for (const { type, burst } of [...changes, ...detector.finishBursts(timeMs)]) {
       expect(openIds.has(burst.id)).toBe(type !== 'start')
       expect(isEveryValueFinite(burst)).toBe(true)
       expect(burst.endMs).toBeGreaterThanOrEqual(burst.startMs)

@@ -13,7 +13,7 @@ const addShapes = (first, second) => (seconds, frequencyMHz) =>
 
 function collectChanges(timedFrames, detector = createBurstDetector({ masks: [] })) {
   const changes = timedFrames.flatMap(({ frame, timeMs }) => detector.addFrame(frame, timeMs))
-  return [...changes, ...detector.finish(timedFrames.at(-1).timeMs)]
+  return [...changes, ...detector.finishBursts(timedFrames.at(-1).timeMs)]
 }
 
 const selectBursts = (changes) =>
