@@ -13,6 +13,8 @@ const IDLE_STATE = {
   sessionId: null,
   source: null,
   readouts: { peakMHz: null, peakDb: null, signalDb: null, baselineDb: null, anomalyCount: 0 },
+  // The plot's copy, which changes only with `revision`. The journal has the stored one.
+  candidates: [],
   receiverStatus: 'none',
   lastFrameMs: null,
   frameRange: null,

@@ -170,6 +170,7 @@ export function createRecorder({
       repeatLineSearch()
     },
     getReference: () => reference,
+    getCandidates: () => candidates,
     getReceiverGrid: () => getReferenceGrid(liveSpectrum.getGrids()),
     /** The levels of the latest frame, recorded or not. Both are null before the first. */
     getFrameLevels: () => ({

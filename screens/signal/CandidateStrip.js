@@ -7,6 +7,8 @@ import { Card } from '../../components/Card.js'
 import { Icon } from '../../components/Icon.js'
 import { useLayoutSize } from '../../components/plots/useLayoutSize.js'
 import { Touchable } from '../../components/Touchable.js'
+import { sortCandidates } from '../../domain/spectrum/display/candidateOrder.js'
+import { useJournalStore } from '../../hooks/useStores.js'
 import { joinParts } from './formatSignal.js'
 import { MaskAction } from './MaskAction.js'
 import { useCandidateDescription } from './useCandidateDescription.js'
@@ -72,8 +74,10 @@ function CandidateCard({ candidate, description, position, width, isCompact, onP
 }
 
 /** One card for each candidate, side by side. */
-export const CandidateStrip = memo(function CandidateStrip(props) {
-  const { session, candidates, isCompact, onSelect } = props
+export const CandidateStrip = memo(function CandidateStrip({ session, isCompact, onSelect }) {
+  const candidates = sortCandidates(
+    useJournalStore((state) => state.entries[session.id]?.candidates)
+  )
   const { t } = useTranslation('plots')
   const describeCandidate = useCandidateDescription(session)
   const [size, onLayout] = useLayoutSize()

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { memo, useMemo, useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -8,7 +8,6 @@ import { Icon } from '../../components/Icon.js'
 import { useLayoutSize } from '../../components/plots/useLayoutSize.js'
 import { SegmentedControl } from '../../components/SegmentedControl.js'
 import { isBurstSession } from '../../domain/spectrum/burstEvents.js'
-import { sortCandidates } from '../../domain/spectrum/display/candidateOrder.js'
 import { getLineViewport } from '../../domain/spectrum/display/viewport.js'
 import { useHasSignal } from '../../hooks/useHasSignal.js'
 import { useLiveSession } from '../../hooks/useSessionFields.js'
@@ -49,8 +48,7 @@ const ViewSwitch = memo(function ViewSwitch({ view, onChange }) {
 })
 
 function Instrument({ session, isLandscape, onCursorChange, onOpenNotes, overlay }) {
-  const storedCandidates = useJournalStore((state) => state.entries[session.id]?.candidates)
-  const candidates = useMemo(() => sortCandidates(storedCandidates), [storedCandidates])
+  const hasCandidates = useJournalStore((state) => state.entries[session.id]?.candidates.length > 0)
   const isFocused = useIsFocused()
   const hasSignal = useHasSignal()
   const [view, setView] = useState('live')
@@ -59,7 +57,6 @@ function Instrument({ session, isLandscape, onCursorChange, onOpenNotes, overlay
   const viewportControl = useFrequencyViewport(session)
   const smoothing = useSmoothing()
 
-  const hasCandidates = candidates.length > 0
   const isShort = size !== null && size.height < MIN_REGULAR_HEIGHT
   const isCompact = isLandscape || (isShort && hasCandidates)
   const banner = hasSignal ? overlay : null
@@ -94,7 +91,6 @@ function Instrument({ session, isLandscape, onCursorChange, onOpenNotes, overlay
       <LiveSpectrumPlot
         size={plotSize}
         session={session}
-        candidates={candidates}
         view={view}
         viewportControl={viewportControl}
         smoothing={smoothing}
@@ -107,12 +103,7 @@ function Instrument({ session, isLandscape, onCursorChange, onOpenNotes, overlay
 
   const viewSwitch = <ViewSwitch view={view} onChange={selectView} />
   const candidateStrip = hasCandidates && (
-    <CandidateStrip
-      session={session}
-      candidates={candidates}
-      isCompact={isCompact}
-      onSelect={showCandidate}
-    />
+    <CandidateStrip session={session} isCompact={isCompact} onSelect={showCandidate} />
   )
 
   return (

@@ -1,6 +1,6 @@
 // The only components of the instrument that render again for each frame.
 
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -8,6 +8,8 @@ import { getWaterfallTimeRange } from '../../components/plots/waterfallPlot.js'
 import { formatFrequencyRange } from '../../domain/journal/formatNumber.js'
 import { MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
 import { isBurstSession } from '../../domain/spectrum/burstEvents.js'
+import { sortCandidates } from '../../domain/spectrum/display/candidateOrder.js'
+import { isZoomedToHydrogenLine } from '../../domain/spectrum/display/viewport.js'
 import { useCurrentTime } from '../../hooks/useCurrentTime.js'
 import { useJournalStore, useLibraryStore, useRecordingStore } from '../../hooks/useStores.js'
 import { FrequencyCursorBar, TimeCursorBar } from './CursorBars.js'
@@ -38,8 +40,9 @@ function isRecent(waterfallView, currentTimeMs) {
 /** Explains a trace that fills only a small part of the viewport. Null for any other. */
 function describeCoverage(t, source, [minMHz, maxMHz]) {
   const range = source?.getCoveredRange()
-  if (!range || range.maxMHz - range.minMHz > SMALL_COVERAGE_FRACTION * (maxMHz - minMHz))
-    return null
+  // The title of the velocity axis takes the caption's row.
+  if (!range || isZoomedToHydrogenLine([minMHz, maxMHz])) return null
+  if (range.maxMHz - range.minMHz > SMALL_COVERAGE_FRACTION * (maxMHz - minMHz)) return null
   return t('coverage', { range: formatFrequencyRange(range, 1) })
 }
 
@@ -63,6 +66,8 @@ export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...p
   const { t } = useTranslation('plots')
   const source = useRecordingStore((state) => state.source)
   const revision = useRecordingStore((state) => state.revision)
+  const unsortedCandidates = useRecordingStore((state) => state.candidates)
+  const candidates = useMemo(() => sortCandidates(unsortedCandidates), [unsortedCandidates])
   const timeMs = useRecordingStore((state) => state.lastFrameMs ?? 0)
   const currentTimeMs = useCurrentTime(CLOCK_INTERVAL_MS)
   const events = useEvents(session)
@@ -97,6 +102,7 @@ export function LiveSpectrumPlot({ view, smoothing, banner, onCursorChange, ...p
     <>
       <SpectrumPanel
         {...panelProps}
+        candidates={candidates}
         events={events}
         masks={masks}
         view={view}

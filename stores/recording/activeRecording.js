@@ -33,10 +33,11 @@ export function createActiveRecording(context, sessionId, spectra) {
 
   function runTick() {
     lastTickMs = clock.getCurrentTime()
+    const previousCandidates = recorder.getCandidates()
     recorder.advanceTime(lastTickMs)
     checkpoints.saveUrgentFindings(lastTickMs)
     checkpoints.saveWhatIsDue(lastTickMs, deviceStore.getState())
-    if (hasChangedSinceTick) feed.requestRedraw()
+    if (hasChangedSinceTick || recorder.getCandidates() !== previousCandidates) feed.requestRedraw()
     hasChangedSinceTick = false
   }
 

@@ -28,6 +28,7 @@ export function createLiveFeed(
     setState(({ revision }) => ({
       revision: revision + 1,
       readouts: { peakMHz, peakDb, signalDb, baselineDb, anomalyCount },
+      candidates: recorder.getCandidates(),
       receiverStatus: getReceiverStatus(),
       lastFrameMs,
       frameRange,

@@ -6,7 +6,7 @@ import { Skia } from '@shopify/react-native-skia'
 import { act } from '@testing-library/react-native'
 
 import { AppText } from '../../components/AppText.js'
-import { createFrame } from '../fixtures/frames.js'
+import { createFrame, createSpikeFrame } from '../fixtures/frames.js'
 import { openLive } from '../support/openLive.js'
 import { dragPlot, tapPlot } from '../support/plotSteps.js'
 import { advanceTime, pressControl, renderApp, typeText } from '../support/renderApp.js'
@@ -92,6 +92,13 @@ describe('Live', () => {
     const app = await openSteadyLive({ reduceMotion: true })
     await app.sendFrames([createFrame()], 100)
     expect(await countPictures(() => sendFourSeconds(app))).toBeLessThanOrEqual(8)
+  })
+
+  test('with Reduce Motion a candidate that collects hits adds no drawing', async () => {
+    const frames = new Array(100).fill(createSpikeFrame())
+    const app = await openLive(frames.slice(0, 3))
+    await app.sendFrames(frames.slice(0, 1), 100)
+    expect(await countPictures(() => app.sendFrames(frames, 40))).toBeLessThanOrEqual(8)
   })
 
   test('the plot is not drawn while another screen covers it', async () => {

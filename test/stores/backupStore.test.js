@@ -83,7 +83,9 @@ describe('export', () => {
 
   test('can be cancelled', async () => {
     const app = await launchFilled()
-    app.backupStore.subscribe(({ progress, dismiss }) => progress > 0.5 && dismiss())
+    app.backupStore.subscribe(
+      ({ progress, dismissOperation }) => progress > 0.5 && dismissOperation()
+    )
     await app.getBackup().exportBackup()
     expect([app.getBackup().phase, app.sharedPaths, listCachePaths(app)]).toEqual(['idle', [], []])
   })

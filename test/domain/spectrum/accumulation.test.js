@@ -101,7 +101,7 @@ test.each([
       const grid = { startMHz, stepMHz: 0.2 / binCount, binCount }
       integrator.addFrame({ ...grid, powerDb, passband: getGridRange(grid) }, 1000)
     }
-    integrator.refresh()
+    integrator.refreshMerged()
     expect(integrator.getTunings().length).toBeLessThanOrEqual(MAX_TUNING_COUNT)
     expect(countBins(integrator.getTunings())).toBeLessThanOrEqual(MAX_TOTAL_BIN_COUNT)
     expect(integrator.getPeakHold()[0].powerDb).toContain(30)

@@ -104,7 +104,7 @@ test('the screen is kept awake only while recording', async () => {
   const isAwake = () => acquireLock.mock.calls.length > releaseLock.mock.calls.length
   await app.startSession()
   const states = [isAwake()]
-  for (const action of ['pause', 'resume', 'stop']) {
+  for (const action of ['pauseRecording', 'resumeRecording', 'stopRecording']) {
     await app.getRecording()[action]()
     states.push(isAwake())
   }
