@@ -80,7 +80,9 @@ export function LiveReadouts({ sessionId, isInHeader }) {
   const hasBurstCount =
     isInHeader && isBurstSession(session) && width / fontScale >= MIN_WIDTH_WITH_BURST_COUNT
   return (
-    <View className={isInHeader ? 'flex-row gap-3 pr-2 pt-1' : 'flex-row justify-between gap-1'}>
+    <View
+      className={isInHeader ? 'flex-row gap-3 pr-2 pt-1' : 'flex-row justify-between gap-1 pt-1'}
+    >
       <PeakReadout isCompact={isCompact} />
       <SignalReadout isCompact={isCompact} />
       <AnomalyReadout threshold={session.anomalyThresholdDb} isCompact={isCompact} />

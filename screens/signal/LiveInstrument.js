@@ -24,6 +24,8 @@ const VIEWS = ['live', 'average', 'peakHold', 'power']
 const REPORTED_SEARCH_STATUSES = ['binsTooWide', 'bandTooNarrow']
 // Below this height the candidates and the tools share one row, to leave room for the plot.
 const MIN_REGULAR_HEIGHT = 470
+// In landscape the view switch and three labelled tools need this width.
+const MIN_LABELLED_ROW_WIDTH = 600
 const FILL_STYLE = { flex: 1 }
 
 function LineSearchNote({ session }) {
@@ -59,6 +61,8 @@ function Instrument({ session, isLandscape, onCursorChange, onOpenNotes, overlay
 
   const isShort = size !== null && size.height < MIN_REGULAR_HEIGHT
   const isCompact = isLandscape || (isShort && hasCandidates)
+  const isNarrowLandscape = isLandscape && size !== null && size.width < MIN_LABELLED_ROW_WIDTH
+  const isRowCrowded = (isCompact && hasCandidates) || isNarrowLandscape
   const banner = hasSignal ? overlay : null
   // A trace is not drawn under another screen. Empty axes stay, since no frame redraws them.
   const isPlotDrawn = isFocused || !hasSignal
@@ -127,7 +131,7 @@ function Instrument({ session, isLandscape, onCursorChange, onOpenNotes, overlay
           viewportControl={viewportControl}
           hasSignal={hasSignal}
           canFit={view !== 'power'}
-          hasLabels={!(isCompact && hasCandidates)}
+          hasLabels={!isRowCrowded}
           onOpenNotes={onOpenNotes}
         />
       </View>
