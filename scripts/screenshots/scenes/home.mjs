@@ -7,6 +7,18 @@ export default [
   { name: 'home-empty', isScreen: true, options: FRESH_INSTALL, setUpScene() {} },
   { name: 'home-full', isScreen: true, options: SAMPLE_OPTIONS, setUpScene: loadSampleJournal },
   {
+    name: 'home-journal-unreadable',
+    async setUpScene(app) {
+      await app.page.addInitScript(() => {
+        IDBDatabase.prototype.transaction = () => {
+          throw new Error('Simulated I/O error')
+        }
+      })
+      await app.page.reload()
+      await app.waitForText('Your journal could not be opened')
+    },
+  },
+  {
     name: 'home-interference',
     options: SAMPLE_OPTIONS,
     async setUpScene(app) {

@@ -59,6 +59,23 @@ const scenes = [
       await app.waitForText('Receiver is outside the band')
     },
   },
+  {
+    name: 'live-permission-denied',
+    async setUpScene(app) {
+      await app.runInApp(({ localNetwork }) => {
+        localNetwork.requestPermission = async () => false
+      })
+      await startHydrogenSession(app)
+    },
+  },
+  {
+    name: 'live-below-horizon-and-overload',
+    options: { ...NIGHT_OPTIONS, startUT: '2025-05-31T14:00:00Z' },
+    async setUpScene(app) {
+      await startReceiving(app)
+      await app.runInApp(({ stores }) => stores.recordingStore.setState({ droppedFrameCount: 412 }))
+    },
+  },
   createSheetScene('live-mark-event', 'Mark Event'),
   createSheetScene('live-pointing', /^Aquila arm El/),
   createSheetScene('live-notes', 'Notes'),

@@ -1,4 +1,10 @@
-import { fillHydrogenForm, NIGHT_OPTIONS, setReceiverScenario } from '../startSession.mjs'
+import { loadSampleJournal } from '../sampleJournal.mjs'
+import {
+  fillHydrogenForm,
+  NIGHT_OPTIONS,
+  setReceiverScenario,
+  startHydrogenSession,
+} from '../startSession.mjs'
 
 const scenes = [
   {
@@ -51,6 +57,21 @@ const scenes = [
       await app.pressControl('New session')
       await app.typeText('Min MHz', '1419')
       await app.pressControl('Save as band')
+    },
+  },
+  {
+    name: 'new-session-equipment',
+    async setUpScene(app) {
+      await loadSampleJournal(app)
+      await fillHydrogenForm(app)
+      await app.scrollToText('Same as last time')
+    },
+  },
+  {
+    name: 'new-session-during-session',
+    async setUpScene(app) {
+      await startHydrogenSession(app)
+      await app.openRoute('NewSession')
     },
   },
   {

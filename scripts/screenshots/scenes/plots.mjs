@@ -1,4 +1,6 @@
 import { generateSpikeFrame } from '../../../dev/receiver/spikeFrames.js'
+import { createFrameMonitor } from '../../../domain/spectrum/frameMonitor.js'
+import { createReferenceCapture } from '../../../domain/spectrum/referenceCapture.js'
 import { startFrameServer } from '../../../test/browser/support/frameServer.mjs'
 import {
   generateHydrogenFrames,
@@ -83,6 +85,22 @@ const generateSpikeFrames = () =>
     .slice(0, 4)
     .map(({ t }) => generateSpikeFrame(Date.parse(t)))
 
+async function applyReferenceAndShowLine(app) {
+  const capture = createReferenceCapture()
+  const monitor = createFrameMonitor(HYDROGEN_FIELDS)
+  for (const frame of generateHydrogenFrames({ isPointingAtGround: true, seed: 2 })) {
+    capture.addMeasurement(monitor.measureFrame(frame, Date.parse(frame.t)))
+  }
+  await app.runInApp(
+    ({ stores }, fields) => {
+      const reference = stores.libraryStore.getState().saveReference(fields)
+      stores.recordingStore.getState().applyReference(reference)
+    },
+    capture.createReference(Date.parse(PLOT_START_UT))
+  )
+  await app.pressControl(LINE_CARD)
+}
+
 async function ignoreSpike(app) {
   await app.pressControl(/^H I · 1420\.00/)
   await app.pressControl('Ignore')
@@ -91,6 +109,7 @@ async function ignoreSpike(app) {
 const scenes = [
   createLiveScene('full-span', {}),
   createLiveScene('line', { isScreen: true }, (app) => app.pressControl(LINE_CARD)),
+  createLiveScene('reference', {}, applyReferenceAndShowLine),
   createLiveScene('cursor', {}, async (app) => {
     await app.pressControl('Fit')
     await touchPlot(app, /^Live spectrum/, 0.66)
