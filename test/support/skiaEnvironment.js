@@ -6,7 +6,5 @@ module.exports = class SkiaEnvironment extends NativeEnvironment {
   async setup() {
     await super.setup()
     this.global.CanvasKit = await initializeCanvasKit()
-    // CanvasKit runs outside the sandbox and checks its arguments with instanceof.
-    this.global.Float32Array = Float32Array
   }
 }
