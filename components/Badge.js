@@ -12,7 +12,7 @@ const APPEARANCE_BY_TONE = {
 export function Badge({ label, tone = 'neutral' }) {
   const { className, color } = APPEARANCE_BY_TONE[tone]
   return (
-    <View className={`rounded-full px-2 py-1 ${className}`}>
+    <View className={`max-w-full rounded-control px-2 py-1 ${className}`}>
       <AppText variant="badge" color={color} maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>

@@ -35,7 +35,7 @@ export function Row({
     <>
       {leading}
       <View className="shrink grow gap-px">
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
           <AppText color={titleColor} numberOfLines={3} className="shrink">
             {title}
           </AppText>

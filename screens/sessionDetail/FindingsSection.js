@@ -34,6 +34,7 @@ function CandidateRow({ candidate, description: { title, detail, badge } }) {
           </AppText>
         </RowTile>
       }
+      isTrailingBesideTitle
       trailing={badge && <Badge tone="amber" label={badge} />}
     />
   )

@@ -24,7 +24,7 @@ test('the running app finds the line and flags the spike in a real recording', a
 
   const text = await app.page.locator('body').innerText()
   assert.match(text, /PEAK\n1420\.004/)
-  assert.match(text, /1420\.004 MHz.*\n.*\nLikely interference/)
+  assert.match(text, /1420\.004 MHz\nLikely interference/)
   assert.match(text, /kHz wide · \d+σ/)
   assert.deepEqual(app.errors, [])
 })

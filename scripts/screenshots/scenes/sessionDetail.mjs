@@ -1,4 +1,13 @@
+import { createCandidateRecord } from '../../../test/fixtures/journalRecords.js'
 import { LONG_NAME, NIGHT_OPTIONS, startHydrogenSession, stopSession } from '../startSession.mjs'
+
+const HYDROXYL_CANDIDATE = createCandidateRecord({
+  lineName: 'OH',
+  restMHz: 1612.231,
+  observedMHz: 1612.228,
+  likelyInterference: true,
+  isOutsideSpan: true,
+})
 
 async function recordSession(app, name) {
   await startHydrogenSession(app, name)
@@ -33,6 +42,18 @@ const scenes = [
     async setUpScene(app) {
       await startHydrogenSession(app)
       await stopSession(app)
+    },
+  },
+  {
+    name: 'detail-hydroxyl',
+    isScreen: true,
+    async setUpScene(app) {
+      await recordSession(app)
+      await app.runInApp(({ stores }, candidate) => {
+        const { summaries, setCandidates } = stores.journalStore.getState()
+        return setCandidates(summaries[0].id, [candidate])
+      }, HYDROXYL_CANDIDATE)
+      await app.scrollToText('Outside the displayed span')
     },
   },
   createSheetScene('detail-event', /^Re-centred the feed/),
