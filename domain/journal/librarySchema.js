@@ -1,11 +1,16 @@
 import * as v from 'valibot'
 
 import { referenceSchema } from '../spectrum/spectraSchema.js'
-import { finiteNumberSchema, idSchema, siteSchema, timestampSchema } from './sessionSchema.js'
+import {
+  createRangeSchema,
+  finiteNumberSchema,
+  idSchema,
+  siteSchema,
+  timestampSchema,
+} from './sessionSchema.js'
 import { ANOMALY_THRESHOLD_RANGE, PREFERENCE_NAMES } from './settings.js'
 
 const nameSchema = v.pipe(v.string(), v.nonEmpty())
-const createRangeSchema = (min, max) => v.pipe(finiteNumberSchema, v.minValue(min), v.maxValue(max))
 
 const recordEntries = { id: idSchema, createdAt: timestampSchema, updatedAt: timestampSchema }
 

@@ -19,7 +19,8 @@ export const timestampSchema = v.pipe(
 export const finiteNumberSchema = v.pipe(v.number(), v.finite())
 export const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0))
 
-const createRangeSchema = (min, max) => v.pipe(finiteNumberSchema, v.minValue(min), v.maxValue(max))
+export const createRangeSchema = (min, max) =>
+  v.pipe(finiteNumberSchema, v.minValue(min), v.maxValue(max))
 const createNullableSchema = (schema) => v.optional(v.nullable(schema), null)
 
 export const siteSchema = v.object({

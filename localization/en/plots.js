@@ -51,7 +51,6 @@ export default {
     significance: '{{value}}σ',
     hits_one: '{{count}} hit',
     hits_other: '{{count}} hits',
-    likelyInterference: 'Likely interference',
     outsideSpan: 'Outside the displayed span',
     position: '{{number}}/{{count}}',
     zoomHint: 'Zooms to this line',

@@ -29,8 +29,6 @@ export default {
     position: 'J2000',
     startPosition: 'At start',
     positionValue: 'RA {{rightAscension}} · Dec {{declination}}',
-    galactic: 'Galactic',
-    galacticValue: 'ℓ {{longitude}} · b {{latitude}}',
     drift: 'Drift scan',
     driftValue: 'Az {{azimuth}} · El {{elevation}}',
     band: 'Band',

@@ -28,6 +28,7 @@ export default {
     summary: 'Elevation over the coming hours.',
     seriesSummary: '{{name}} is at {{elevation}}, {{trend}}.',
   },
+  galactic: { label: 'Galactic', value: 'ℓ {{longitude}} · b {{latitude}}°' },
   pointing: {
     elevation: 'Elevation',
     azimuth: 'Azimuth',

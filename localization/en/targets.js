@@ -13,8 +13,6 @@ export default {
   openSession: 'Open session',
   details: {
     position: 'RA · Dec',
-    galactic: 'Galactic',
-    galacticValue: 'ℓ {{longitude}} · b {{latitude}}',
     band: 'Default band',
   },
   brightSources: 'Bright radio sources',

@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { AppText } from '../../components/AppText.js'
 import { Card } from '../../components/Card.js'
+import { FactRow } from '../../components/FactRow.js'
 import { Readout } from '../../components/Readout.js'
-import {
-  formatFrequencyRange,
-  formatNumber,
-  formatSignedNumber,
-} from '../../domain/journal/formatNumber.js'
+import { GalacticRow } from '../../components/sky/GalacticRow.js'
+import { formatFrequencyRange, formatNumber } from '../../domain/journal/formatNumber.js'
 import { formatElapsedTime, formatTimeWithSeconds } from '../../domain/journal/formatTime.js'
 import {
   formatAzimuth,
@@ -16,50 +13,45 @@ import {
   formatDegrees,
   formatRightAscension,
 } from '../../domain/sky/coordinates.js'
-import { computeGalacticPosition } from '../../domain/sky/ephemeris.js'
 import { formatSite } from '../../domain/sky/site.js'
 
 // The header of a small phone truncates a longer name.
 const MAX_HEADER_NAME_LENGTH = 12
 
-/** Returns `[labelKey, value]` pairs. */
-function listFacts(t, session) {
-  const { drift, site, bandName } = session
-  const galactic = computeGalacticPosition(session)
-  const span = t('metadata.span', { range: formatFrequencyRange(session) })
-  return [
-    session.targetName.length > MAX_HEADER_NAME_LENGTH && ['name', session.targetName],
-    [
-      'time',
-      t('metadata.timeValue', {
-        from: formatTimeWithSeconds(session.startUT),
-        to: formatTimeWithSeconds(session.endUT ?? session.startUT),
-      }),
-    ],
-    drift && [
-      'drift',
-      t('metadata.driftValue', {
-        azimuth: formatAzimuth(drift.azimuthDeg, 1),
-        elevation: formatDegrees(drift.altitudeDeg, 1),
-      }),
-    ],
-    [
-      drift ? 'startPosition' : 'position',
-      t('metadata.positionValue', {
-        rightAscension: formatRightAscension(session.raDeg),
-        declination: formatDeclination(session.decDeg),
-      }),
-    ],
-    [
-      'galactic',
-      t('metadata.galacticValue', {
-        longitude: formatAzimuth(galactic.lonDeg, 1),
-        latitude: `${formatSignedNumber(galactic.latDeg, 1)}°`,
-      }),
-    ],
-    ['band', bandName ? `${bandName} · ${span}` : span],
-    site && ['site', formatSite(site)],
-  ].filter(Boolean)
+function SessionFacts({ session }) {
+  const { t } = useTranslation('sessionDetail', { keyPrefix: 'metadata' })
+  const { targetName, startUT, endUT, drift, site, bandName } = session
+  const span = t('span', { range: formatFrequencyRange(session) })
+  const time = t('timeValue', {
+    from: formatTimeWithSeconds(startUT),
+    to: formatTimeWithSeconds(endUT ?? startUT),
+  })
+  const position = t('positionValue', {
+    rightAscension: formatRightAscension(session.raDeg),
+    declination: formatDeclination(session.decDeg),
+  })
+
+  return (
+    <View className="gap-1 border-t border-hairline pt-3">
+      {targetName.length > MAX_HEADER_NAME_LENGTH && (
+        <FactRow label={t('name')} value={targetName} />
+      )}
+      <FactRow label={t('time')} value={time} />
+      {drift && (
+        <FactRow
+          label={t('drift')}
+          value={t('driftValue', {
+            azimuth: formatAzimuth(drift.azimuthDeg, 1),
+            elevation: formatDegrees(drift.altitudeDeg, 1),
+          })}
+        />
+      )}
+      <FactRow label={t(drift ? 'startPosition' : 'position')} value={position} />
+      <GalacticRow position={session} />
+      <FactRow label={t('band')} value={bandName ? `${bandName} · ${span}` : span} />
+      {site && <FactRow label={t('site')} value={formatSite(site)} />}
+    </View>
+  )
 }
 
 export function MetadataCard({ session }) {
@@ -88,18 +80,7 @@ export function MetadataCard({ session }) {
           caption={t('metadata.threshold', { threshold: session.anomalyThresholdDb })}
         />
       </View>
-      <View className="gap-1 border-t border-hairline pt-3">
-        {listFacts(t, session).map(([labelKey, value]) => (
-          <View key={labelKey} accessible className="flex-row justify-between gap-3">
-            <AppText variant="small" color="secondary">
-              {t(`metadata.${labelKey}`)}
-            </AppText>
-            <AppText variant="small" className="shrink text-right">
-              {value}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <SessionFacts session={session} />
     </Card>
   )
 }

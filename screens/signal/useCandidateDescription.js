@@ -27,7 +27,7 @@ export function describeCandidate(t, candidate, lsrCorrectionKmPerS) {
   const frequency = formatFrequency(t, observedMHz)
   const velocity = hasVelocity ? formatVelocity(t, observedMHz, lsrCorrectionKmPerS) : null
   const badge = joinParts(
-    likelyInterference && t('candidate.likelyInterference'),
+    likelyInterference && t('common:likelyInterference'),
     isOutsideSpan && t('candidate.outsideSpan')
   )
   return {
