@@ -1,8 +1,9 @@
 import { useShallow } from 'zustand/react/shallow'
 
+import { NOTE_NAMES } from '../domain/journal/sessionSchema.js'
 import { useJournalStore } from './useStores.js'
 
-const KEYSTROKE_FIELD_NAMES = ['equipmentNotes', 'observationNotes', 'weatherNotes', 'updatedAt']
+const KEYSTROKE_FIELD_NAMES = [...NOTE_NAMES, 'updatedAt']
 const CHECKPOINT_FIELD_NAMES = [
   ...KEYSTROKE_FIELD_NAMES,
   'activeSeconds',

@@ -2,11 +2,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { NOTE_NAMES } from '../../domain/journal/sessionSchema.js'
 import { useStores } from '../../hooks/useStores.js'
 import { Field } from '../Field.js'
 import { SegmentedControl } from '../SegmentedControl.js'
-
-const NOTE_NAMES = ['equipmentNotes', 'observationNotes', 'weatherNotes']
 
 function NoteField({ sessionId, noteName }) {
   const { t } = useTranslation('sessionDetail')

@@ -2,6 +2,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { formatDayAndMonth, formatDuration, formatTime } from '../../domain/journal/formatTime.js'
+import { isSolarSystemSession } from '../../domain/journal/sessionSchema.js'
 import { useIsColumnNarrow } from '../../hooks/useIsNarrow.js'
 import { Badge } from '../Badge.js'
 import { Row, RowTile } from '../Row.js'
@@ -16,9 +17,10 @@ const TILE_BY_PRESET_KIND = {
 }
 const BADGE_TONE_BY_STATUS = { recording: 'danger', paused: 'amber', completed: 'neutral' }
 
-function SessionTile({ summary: { presetKind, sparkline } }) {
-  const isSolarSystemBody = presetKind === 'solar' || presetKind === 'planetary'
-  if (isSolarSystemBody || !sparkline) return <RowTile {...TILE_BY_PRESET_KIND[presetKind]} />
+function SessionTile({ summary }) {
+  const { presetKind, sparkline } = summary
+  if (isSolarSystemSession(summary) || !sparkline)
+    return <RowTile {...TILE_BY_PRESET_KIND[presetKind]} />
   return (
     <RowTile>
       <Sparkline digits={sparkline} />

@@ -4,7 +4,8 @@
 import { sum } from 'd3-array'
 
 import { computeEquatorialPosition, computeGalacticPosition } from '../../domain/sky/ephemeris.js'
-import { convertVelocityToFrequency, getLsrCorrectionAt } from '../../domain/sky/sessionSky.js'
+import { getLsrCorrectionAt } from '../../domain/sky/sessionSky.js'
+import { convertVelocityToFrequency } from '../../domain/sky/velocity.js'
 import { generateHydrogenFrame } from '../receiver/hydrogenFrames.js'
 import { evaluateGaussian } from '../receiver/signalModel.js'
 import { generateSolarFrame } from '../receiver/solarFrames.js'

@@ -1,5 +1,6 @@
 // What the CSV and FITS files of one session have in common, so that their axes are identical.
 
+import { isSolarSystemSession } from '../journal/sessionSchema.js'
 import { getSessionLsrCorrection } from '../sky/sessionSky.js'
 import { subtractReference } from '../spectrum/display/referenceSubtraction.js'
 import { getLowerEdge, getUpperEdge } from '../spectrum/grid.js'
@@ -10,7 +11,6 @@ import { createStoredSource } from '../spectrum/storedSource.js'
 const GRID_TOLERANCE_BINS = 0.05
 // A wider gap starts a new segment instead of filling the files with empty bins.
 const MAX_GAP_BIN_COUNT = 1024
-const SOLAR_SYSTEM_PRESET_KINDS = ['solar', 'planetary']
 
 /** The index of the first bin of `segment` on the grid of `run`, or null if it is off that grid. */
 function findContinuationIndex(run, { startMHz, stepMHz, powerDb }) {
@@ -61,8 +61,7 @@ export function createSharedSpectrum(session, spectra) {
   const segments = joinSegments(average)
   const reference = source.getReference()
   const endUT = session.endUT ?? session.checkpointUT ?? session.startUT
-  const isHydrogen =
-    !SOLAR_SYSTEM_PRESET_KINDS.includes(session.presetKind) && segments.some(coversHydrogen)
+  const isHydrogen = !isSolarSystemSession(session) && segments.some(coversHydrogen)
   return {
     session,
     endUT,

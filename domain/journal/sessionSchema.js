@@ -4,6 +4,11 @@ import { createId } from './createId.js'
 import { toIsoString } from './formatTime.js'
 
 export const MAX_TARGET_NAME_LENGTH = 60
+export const NOTE_NAMES = ['equipmentNotes', 'observationNotes', 'weatherNotes']
+
+/** Whether a session, or its summary, observes the Sun or Jupiter. */
+export const isSolarSystemSession = ({ presetKind }) =>
+  presetKind === 'solar' || presetKind === 'planetary'
 
 // A session id names a directory, so it holds no separator or dot.
 export const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/))

@@ -2,6 +2,7 @@ import * as v from 'valibot'
 
 import { MS_PER_DAY } from './formatTime.js'
 import { normalizeSearchText } from './search.js'
+import { NOTE_NAMES } from './sessionSchema.js'
 
 /** Days since the epoch, in UT. */
 export const getDayNumber = (timeMs) => Math.floor(timeMs / MS_PER_DAY)
@@ -49,9 +50,7 @@ function findLastLine(candidates) {
 export function createSummary({ session, events, candidates }) {
   const searchedTexts = [
     session.targetName,
-    session.equipmentNotes,
-    session.observationNotes,
-    session.weatherNotes,
+    ...NOTE_NAMES.map((noteName) => session[noteName]),
     ...events.map((event) => event.label),
   ]
   return {

@@ -2,8 +2,6 @@ import { MS_PER_MINUTE } from '../journal/formatTime.js'
 import { computeEquatorialPosition, computeLsrCorrectionKmPerS } from './ephemeris.js'
 import { computePointing } from './visibility.js'
 
-export { convertFrequencyToVelocity, convertVelocityToFrequency } from './velocity.js'
-
 const MAX_CORRECTION_SPREAD_KM_PER_S = 2
 // The correction is periodic in a drift scan, so equal values at the two ends prove nothing.
 const SAMPLE_INTERVAL_MS = 30 * MS_PER_MINUTE

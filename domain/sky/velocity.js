@@ -4,18 +4,10 @@ import { HYDROGEN_REST_MHZ } from '../spectrum/lineTable.js'
 
 export const SPEED_OF_LIGHT_KM_PER_S = 299_792.458
 
-export function convertFrequencyToVelocity(
-  frequencyMHz,
-  correctionKmPerS,
-  restMHz = HYDROGEN_REST_MHZ
-) {
-  return SPEED_OF_LIGHT_KM_PER_S * (1 - frequencyMHz / restMHz) + correctionKmPerS
+export function convertFrequencyToVelocity(frequencyMHz, correctionKmPerS) {
+  return SPEED_OF_LIGHT_KM_PER_S * (1 - frequencyMHz / HYDROGEN_REST_MHZ) + correctionKmPerS
 }
 
-export function convertVelocityToFrequency(
-  velocityKmPerS,
-  correctionKmPerS,
-  restMHz = HYDROGEN_REST_MHZ
-) {
-  return restMHz * (1 - (velocityKmPerS - correctionKmPerS) / SPEED_OF_LIGHT_KM_PER_S)
+export function convertVelocityToFrequency(velocityKmPerS, correctionKmPerS) {
+  return HYDROGEN_REST_MHZ * (1 - (velocityKmPerS - correctionKmPerS) / SPEED_OF_LIGHT_KM_PER_S)
 }

@@ -2,6 +2,7 @@
 // and NOAA's.
 
 import { MS_PER_MINUTE } from '../journal/formatTime.js'
+import { areSpansOverlapping } from '../journal/span.js'
 import { isSunAboveHorizon } from '../sky/sessionSky.js'
 import { findPeakSample, selectSamples } from './fluxSeries.js'
 import {
@@ -31,9 +32,9 @@ function isSunUpDuring(site, { fromMs, toMs }) {
   return isSunAboveHorizon(site, toMs)
 }
 
-function isFrequencyCovered({ kind, minMHz, maxMHz }, coveredRanges) {
-  if (kind === 'flare') return true
-  return coveredRanges.some((range) => range.minMHz <= maxMHz && minMHz <= range.maxMHz)
+function isFrequencyCovered(officialEvent, coveredRanges) {
+  if (officialEvent.kind === 'flare') return true
+  return coveredRanges.some((range) => areSpansOverlapping(range, officialEvent))
 }
 
 function assessOfficialEvent(officialEvent, session, observerEvents) {

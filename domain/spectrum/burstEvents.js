@@ -1,12 +1,11 @@
 import { createId } from '../journal/createId.js'
 import { toIsoString } from '../journal/formatTime.js'
+import { isSolarSystemSession } from '../journal/sessionSchema.js'
 import { roundLevel } from './decibels.js'
 import { createBurstDetector } from './detection/burstDetector.js'
 import { roundFrequency } from './grid.js'
 
-const PRESET_KINDS_WITH_BURSTS = ['solar', 'planetary']
-
-export const isBurstSession = ({ presetKind }) => PRESET_KINDS_WITH_BURSTS.includes(presetKind)
+export const isBurstSession = isSolarSystemSession
 
 // The label is left out, so that an update does not replace the one that the observer gave.
 function createEventFields(burst, id, sessionId) {
@@ -26,7 +25,7 @@ function createEventFields(burst, id, sessionId) {
 /** Runs the burst detector and collects its changes. Returns null for a session without bursts. */
 export function createBurstCollector(session, masks) {
   if (!isBurstSession(session)) return null
-  const detector = createBurstDetector({ minMHz: session.minMHz, maxMHz: session.maxMHz, masks })
+  const detector = createBurstDetector({ masks })
   const eventIdByBurstId = new Map()
   const changeByEventId = new Map()
   let hasUrgentChange = false

@@ -15,6 +15,7 @@ import { MAX_TARGET_NAME_LENGTH } from '../../domain/journal/sessionSchema.js'
 import { formatCoordinatePair, parseCoordinatePair } from '../../domain/sky/coordinatePairs.js'
 import { getSessionPosition } from '../../domain/sky/sessionSky.js'
 import { formatSite } from '../../domain/sky/site.js'
+import { useFormDraft } from '../../hooks/useFormDraft.js'
 import { useSettingsStore, useStores } from '../../hooks/useStores.js'
 
 /** The changes that point `session` at `pointing`. A drift scan's RA and Dec follow from it. */
@@ -31,16 +32,14 @@ export function EditSessionScreen({ navigation, route }) {
   const [session] = useState(() => journalStore.getState().entries[route.params.sessionId].session)
   const pointingKind = session.drift ? 'horizontal' : 'equatorial'
   const storedPointing = session.drift ?? session
-  const initialDraft = {
+  const { draft, editDraft, hasChanges } = useFormDraft(() => ({
     name: session.targetName,
     presetKind: session.presetKind,
     texts: formatCoordinatePair(pointingKind, storedPointing),
     usesCurrentSite: false,
-  }
-  const [draft, setDraft] = useState(initialDraft)
+  }))
   const isSavedRef = useRef(false)
 
-  const editDraft = (changes) => setDraft({ ...draft, ...changes })
   const targetName = draft.name.trim()
   const pointing = parseCoordinatePair(pointingKind, draft.texts, storedPointing)
   const isSiteOffered = currentSite && JSON.stringify(currentSite) !== JSON.stringify(session.site)
@@ -102,10 +101,7 @@ export function EditSessionScreen({ navigation, route }) {
           </ListCard>
         </Section>
       )}
-      <DiscardChangesGuard
-        hasChanges={JSON.stringify(draft) !== JSON.stringify(initialDraft)}
-        isSavedRef={isSavedRef}
-      />
+      <DiscardChangesGuard hasChanges={hasChanges} isSavedRef={isSavedRef} />
     </Screen>
   )
 }

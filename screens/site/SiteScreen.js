@@ -15,6 +15,7 @@ import { ANGLE_INPUT_PROPS, CoordinateFields } from '../../components/sky/Coordi
 import { VisibilityCard } from '../../components/sky/VisibilityCard.js'
 import { formatCoordinatePair, parseCoordinatePair } from '../../domain/sky/coordinatePairs.js'
 import { formatSite, parseHeight } from '../../domain/sky/site.js'
+import { useFormDraft } from '../../hooks/useFormDraft.js'
 import { useSettingsStore, useSiteStore } from '../../hooks/useStores.js'
 import { LocationButton } from './LocationButton.js'
 
@@ -30,8 +31,7 @@ export function SiteScreen({ navigation }) {
   const savedSite = useSettingsStore((state) => state.settings.site)
   const updateSettings = useSettingsStore((state) => state.updateSettings)
   const cancelLocating = useSiteStore((state) => state.cancelLocating)
-  const [initialDraft] = useState(() => createDraft(savedSite))
-  const [draft, setDraft] = useState(initialDraft)
+  const { draft, editDraft, hasChanges } = useFormDraft(() => createDraft(savedSite))
   const [hasTriedSaving, setHasTriedSaving] = useState(false)
   const [isRemoving, setIsRemoving] = useState(false)
   const isSavedRef = useRef(false)
@@ -40,10 +40,10 @@ export function SiteScreen({ navigation }) {
   const { heightM, errorCode: heightErrorCode } = parseHeight(draft.heightText)
   const site = coordinates && { ...coordinates, heightM: heightM ?? 0 }
 
-  function editDraft(changes) {
+  function handleTyping(changes) {
     // A fix that arrives later must not replace what was typed.
     cancelLocating()
-    setDraft({ ...draft, ...changes })
+    editDraft(changes)
   }
 
   function storeSite(nextSite) {
@@ -80,7 +80,7 @@ export function SiteScreen({ navigation }) {
             <AppText variant="small" color="secondary" className="px-1">
               {t('site.introduction')}
             </AppText>
-            <LocationButton onLocate={(locatedSite) => setDraft(createDraft(locatedSite))} />
+            <LocationButton onLocate={(locatedSite) => editDraft(createDraft(locatedSite))} />
           </>
         }
         second={
@@ -89,14 +89,14 @@ export function SiteScreen({ navigation }) {
               <CoordinateFields
                 kind="geographic"
                 texts={draft.texts}
-                onChange={(texts) => editDraft({ texts })}
+                onChange={(texts) => handleTyping({ texts })}
                 isRequiredShown={hasTriedSaving}
               />
               <Field
                 {...ANGLE_INPUT_PROPS}
                 label={t('site.height')}
                 value={draft.heightText}
-                onChangeText={(heightText) => editDraft({ heightText })}
+                onChangeText={(heightText) => handleTyping({ heightText })}
                 error={heightErrorCode && t(`errors.${heightErrorCode}`)}
               />
             </Section>
@@ -117,10 +117,7 @@ export function SiteScreen({ navigation }) {
         onConfirm={() => storeSite(null)}
         onClose={() => setIsRemoving(false)}
       />
-      <DiscardChangesGuard
-        hasChanges={JSON.stringify(draft) !== JSON.stringify(initialDraft)}
-        isSavedRef={isSavedRef}
-      />
+      <DiscardChangesGuard hasChanges={hasChanges} isSavedRef={isSavedRef} />
     </Screen>
   )
 }

@@ -3,6 +3,7 @@
 import { formatFrequencyRange } from '../../domain/journal/formatNumber.js'
 import { formatTime } from '../../domain/journal/formatTime.js'
 import { formatFlareClass } from '../../domain/solar/flareClass.js'
+import { joinParts } from '../signal/formatSignal.js'
 
 function formatFrequency(radioEvent) {
   const { minMHz, maxMHz } = radioEvent
@@ -30,15 +31,13 @@ function formatEventInterval(t, { beginUT, endUT }) {
 
 export function formatEventDetail(t, { officialEvent, outcome }) {
   const { kind, peakUT, peakSfu } = officialEvent
-  return [
+  return joinParts(
     formatEventInterval(t, officialEvent),
     kind === 'flare' && peakUT && t('events.peakTime', { time: formatTime(peakUT) }),
     peakSfu && t('events.peakFlux', { flux: groupThousands(peakSfu) }),
     outcome === 'notCovered' && t('events.notCovered'),
-    outcome === 'belowHorizon' && t('events.belowHorizon'),
-  ]
-    .filter(Boolean)
-    .join(' · ')
+    outcome === 'belowHorizon' && t('events.belowHorizon')
+  )
 }
 
 function formatMatch(t, { officialEvent, observerEvent, isInside, otherEventCount }) {

@@ -13,6 +13,7 @@ import {
   padInterval,
 } from '../../domain/solar/intervals.js'
 import { listOfficialEvents } from '../../domain/solar/officialEvents.js'
+import { joinParts } from '../signal/formatSignal.js'
 import { formatEventTitle } from './formatSolarText.js'
 
 /** The highest level within half a minute of `timeMs`, or undefined where there is none. */
@@ -27,13 +28,11 @@ function findPowerDbAt({ startMs, stepMs, powerDb }, timeMs) {
 export function formatCursorReadout(t, { comparison, powerSeries, cursorMs }) {
   const sample = findSampleAt(comparison.xray, cursorMs)
   const powerDb = powerSeries ? findPowerDbAt(powerSeries, cursorMs) : undefined
-  return [
+  return joinParts(
     t('plot.cursorTime', { time: formatTime(cursorMs) }),
     sample ? formatFlareClass(sample.flux) : t('plot.cursorGap'),
-    powerDb !== undefined && t('plot.cursorPower', { level: formatNumber(powerDb, 1) }),
-  ]
-    .filter(Boolean)
-    .join(' · ')
+    powerDb !== undefined && t('plot.cursorPower', { level: formatNumber(powerDb, 1) })
+  )
 }
 
 /** Names the observer's and NOAA's events within a minute of the cursor, or returns ''. */

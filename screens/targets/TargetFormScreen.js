@@ -14,6 +14,7 @@ import { PointingSummary } from '../../components/sky/PointingSummary.js'
 import { MAX_TARGET_NAME_LENGTH } from '../../domain/journal/sessionSchema.js'
 import { formatCoordinatePair, parseCoordinatePair } from '../../domain/sky/coordinatePairs.js'
 import { useBands } from '../../hooks/useBands.js'
+import { useFormDraft } from '../../hooks/useFormDraft.js'
 import { useLibraryStore } from '../../hooks/useStores.js'
 
 function createDraft(target) {
@@ -31,12 +32,10 @@ export function TargetFormScreen({ navigation, route }) {
   const target = useLibraryStore((state) => state.targets.find(({ id }) => id === targetId))
   const saveTarget = useLibraryStore((state) => state.saveTarget)
   const bands = useBands()
-  const [initialDraft] = useState(() => createDraft(target))
-  const [draft, setDraft] = useState(initialDraft)
+  const { draft, editDraft, hasChanges } = useFormDraft(() => createDraft(target))
   const [hasTriedSaving, setHasTriedSaving] = useState(false)
   const isSavedRef = useRef(false)
 
-  const editDraft = (changes) => setDraft({ ...draft, ...changes })
   const name = draft.name.trim()
   const position = parseCoordinatePair('equatorial', draft.texts, target)
 
@@ -101,10 +100,7 @@ export function TargetFormScreen({ navigation, route }) {
           </>
         }
       />
-      <DiscardChangesGuard
-        hasChanges={JSON.stringify(draft) !== JSON.stringify(initialDraft)}
-        isSavedRef={isSavedRef}
-      />
+      <DiscardChangesGuard hasChanges={hasChanges} isSavedRef={isSavedRef} />
     </Screen>
   )
 }

@@ -1,13 +1,15 @@
 import { MS_PER_HOUR, toIsoString } from '../../../domain/journal/formatTime.js'
 import { normalizeDegrees } from '../../../domain/sky/angles.js'
 import {
-  convertFrequencyToVelocity,
-  convertVelocityToFrequency,
   getLsrCorrectionAt,
   getSessionLsrCorrection,
   getSessionPosition,
   isSunAboveHorizon,
 } from '../../../domain/sky/sessionSky.js'
+import {
+  convertFrequencyToVelocity,
+  convertVelocityToFrequency,
+} from '../../../domain/sky/velocity.js'
 
 const MUNICH = { latDeg: 48.145, lonDeg: 11.607, heightM: 520 }
 const SOUTH_DRIFT = { azimuthDeg: 180, altitudeDeg: 56 }
