@@ -6,6 +6,7 @@ import { subtractReference } from '../spectrum/display/referenceSubtraction.js'
 import { getLowerEdge, getUpperEdge } from '../spectrum/grid.js'
 import { HYDROGEN_LINE, LINE_WINDOW_MHZ } from '../spectrum/lineTable.js'
 import { createStoredSource } from '../spectrum/storedSource.js'
+import { roundSessionSite } from './roundedSite.js'
 
 // Receivers round the start and step of each hop.
 const GRID_TOLERANCE_BINS = 0.05
@@ -53,11 +54,12 @@ function coversHydrogen(segment) {
  * reference for each segment, or null. `lsrCorrectionKmPerS` is null when the files have no
  * velocities: `isHydrogen` is false, or the correction changed too much during the session.
  */
-export function createSharedSpectrum(session, spectra) {
+export function createSharedSpectrum(storedSession, spectra) {
   const source = spectra && createStoredSource(spectra)
   const average = source?.getSpectrum('average')
   if (!average) return null
 
+  const session = roundSessionSite(storedSession)
   const segments = joinSegments(average)
   const reference = source.getReference()
   const endUT = session.endUT ?? session.checkpointUT ?? session.startUT

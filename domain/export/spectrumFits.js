@@ -11,16 +11,13 @@ import {
   createStringCard,
   encodeFits,
 } from './fits.js'
+import { roundDecimals, SITE_DECIMAL_COUNT } from './roundedSite.js'
 
 const HZ_PER_MHZ = 1e6
 const UNIX_EPOCH_MJD = 40_587
-// The site is usually the observer's home.
-const SITE_DECIMAL_COUNT = 1
 const POSITION_DECIMAL_COUNT = 4
 const NON_ASCII_PATTERN = /[^ -~]/g
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g
-
-const roundDecimals = (value, decimalCount) => Number(value.toFixed(decimalCount))
 
 const escapeCodeUnit = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
 
@@ -40,7 +37,7 @@ function createTimeCards(suffix, ut) {
 }
 
 function createPointingCards({ raDeg, decDeg, drift }) {
-  // Together with the time, azimuth and elevation, an exact position would give the exact site.
+  // The position of a drift scan is only as precise as the rounded site.
   const decimalCount = drift ? SITE_DECIMAL_COUNT : POSITION_DECIMAL_COUNT
   const comment = drift ? '[deg] J2000, at the start of the drift scan' : '[deg] J2000'
   const equatorialCards = [
@@ -59,8 +56,8 @@ function createPointingCards({ raDeg, decDeg, drift }) {
 
 function createSiteCards({ latDeg, lonDeg }) {
   return [
-    createRealCard('SITELAT', roundDecimals(latDeg, SITE_DECIMAL_COUNT), '[deg] north, rounded'),
-    createRealCard('SITELONG', roundDecimals(lonDeg, SITE_DECIMAL_COUNT), '[deg] east, rounded'),
+    createRealCard('SITELAT', latDeg, '[deg] north, rounded'),
+    createRealCard('SITELONG', lonDeg, '[deg] east, rounded'),
   ]
 }
 

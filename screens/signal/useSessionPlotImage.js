@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { renderSessionImage } from '../../components/plots/sessionImage.js'
 import { usePlotFonts } from '../../components/plots/usePlotFonts.js'
+import { roundSessionSite } from '../../domain/export/roundedSite.js'
 import { formatDate, formatTime } from '../../domain/journal/formatTime.js'
 import { getSessionLsrCorrection } from '../../domain/sky/sessionSky.js'
 import { sortCandidates } from '../../domain/spectrum/display/candidateOrder.js'
@@ -44,7 +45,8 @@ export function useSessionPlotImage() {
   const masks = useLibraryStore((state) => state.masks)
   if (!fonts) return null
 
-  return function renderPlotImage({ session, candidates, events, spectra }) {
+  return function renderPlotImage({ session: storedSession, candidates, events, spectra }) {
+    const session = roundSessionSite(storedSession)
     const endUT = session.endUT ?? session.checkpointUT
     const content = {
       session,

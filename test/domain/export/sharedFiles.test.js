@@ -4,6 +4,8 @@ import Papa from 'papaparse'
 import { createSharedSpectrum } from '../../../domain/export/sharedSpectrum.js'
 import { formatSpectrumCsv } from '../../../domain/export/spectrumCsv.js'
 import { encodeSpectrumFits } from '../../../domain/export/spectrumFits.js'
+import { computeHorizontalPosition } from '../../../domain/sky/ephemeris.js'
+import { moveDriftScan, NEARBY_SITES } from '../../fixtures/nearbySites.js'
 import {
   createMunichSession,
   createSegment,
@@ -108,7 +110,16 @@ test('the FITS header rounds the site to 0.1°', () => {
 })
 
 test('the FITS header rounds the position of a drift scan, which would give the exact site', () => {
-  expect(createFiles(SIX_HOUR_DRIFT).header).toMatchObject({ RA: 290.8, DEC: 15.1 })
+  const session = createMunichSession()
+  const drift = computeHorizontalPosition(session, session.site, new Date(session.startUT))
+  expect(createFiles({ drift }).header).toMatchObject({ RA: 290.8, DEC: 15.1 })
+})
+
+test('the files of a short drift scan are the same for two sites that round to the same 0.1°', () => {
+  const session = createMunichSession({ drift: SIX_HOUR_DRIFT.drift })
+  const [first, second] = NEARBY_SITES.map((site) => createFiles(moveDriftScan(session, site)))
+  expect(first.header).toHaveProperty('CRVAL1V')
+  expect(first).toEqual(second)
 })
 
 test('the FITS header of a session without a site names none', () => {
