@@ -74,6 +74,7 @@ export function createJournalStore({ services, storage }) {
         storage.flushWrites()
       },
 
+      hasSession,
       openSession,
 
       createSession(fields) {
@@ -84,7 +85,6 @@ export function createJournalStore({ services, storage }) {
       },
 
       updateSession,
-      // No change rewrites the index, so a checkpoint is an ordinary update.
 
       saveEvent: (sessionId, event) =>
         changeEntry(sessionId, 'events', (events) => {

@@ -19,6 +19,7 @@ const INITIAL_ENTRY = { status: 'idle', progressPercent: 0, comparison: null }
  */
 export function createSolarStore({ services, journalStore }) {
   const { clock, links, solarSource } = services
+  const { hasSession } = journalStore.getState()
 
   // Deleting a session removes its request from this map. That voids the response, even if a
   // restore has brought the same id back in the meantime.
@@ -31,9 +32,6 @@ export function createSolarStore({ services, journalStore }) {
     refreshComparison,
     openSolarHam: () => links.openUrl(SOLARHAM_URL),
   }))
-
-  const hasSession = (sessionId) =>
-    journalStore.getState().summaries.some(({ id }) => id === sessionId)
 
   function updateEntry(sessionId, changes) {
     store.setState(({ entries }) => ({

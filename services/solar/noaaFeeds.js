@@ -1,4 +1,5 @@
-// A feed is { path, typicalByteCount, parseText(text) }. `parse` throws a SyntaxError for a garbled file.
+// A feed is { path, typicalByteCount, parseText(text) }. `parseText` throws a SyntaxError for a
+// garbled file.
 
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/journal/formatTime.js'
 import { getIndexDayMs } from '../../domain/solar/intervals.js'
